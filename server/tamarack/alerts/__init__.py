@@ -1,0 +1,1 @@
+"""Alerts, posted in groups of one alert per property."""

@@ -1,0 +1,1 @@
+"""Amenities: the facilities that a property can list."""

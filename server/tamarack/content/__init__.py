@@ -1,0 +1,1 @@
+"""The revision log, the content writer and the public sync API."""

@@ -1,0 +1,1 @@
+"""Events, including the spotlight."""

@@ -1,0 +1,1 @@
+"""Map features: points of interest within a property."""

@@ -1,0 +1,1 @@
+"""Must-sees: curated highlights that rotate on the home screen."""

@@ -1,0 +1,1 @@
+"""Properties: parks, sites and campgrounds, with their hours and fees."""

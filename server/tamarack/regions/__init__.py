@@ -1,0 +1,1 @@
+"""Regions: the areas that properties are grouped by."""

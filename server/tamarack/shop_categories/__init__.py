@@ -1,0 +1,1 @@
+"""Shop categories: links into the operator's online store."""
