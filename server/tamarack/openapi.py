@@ -3,13 +3,13 @@
 import json
 from pathlib import Path
 
-from tamarack.app import create_app
+from tamarack.app import create_api
 
 OPENAPI_PATH = Path(__file__).parent.parent / "openapi.json"
 
 
 def render_openapi_document() -> str:
-    return json.dumps(create_app().openapi(), indent=2, ensure_ascii=False) + "\n"
+    return json.dumps(create_api().openapi(), indent=2, ensure_ascii=False) + "\n"
 
 
 if __name__ == "__main__":

@@ -1,0 +1,77 @@
+from datetime import datetime
+from typing import Any
+
+from sqlalchemy import CheckConstraint, ColumnElement, ForeignKey, UniqueConstraint, or_
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from tamarack.alerts.schemas import Severity
+from tamarack.content.collections import Collection
+from tamarack.content.models import ContentRecord, generate_id
+from tamarack.database import Base
+from tamarack.map_features.models import MapFeature
+from tamarack.properties.models import PropertyChild
+from tamarack.trails.models import Trail
+
+
+class Alert(PropertyChild, Base):
+    """Attaches a group to one property. Change these through `AlertGroup.property_ids`."""
+
+    __tablename__ = "alerts"
+    __table_args__ = (UniqueConstraint("group_id", "property_id"),)
+
+    id: Mapped[str] = mapped_column(primary_key=True)
+    group_id: Mapped[str] = mapped_column(ForeignKey("alert_groups.id", ondelete="CASCADE"))
+
+
+class AlertGroup(ContentRecord):
+    """One posting, which is edited, ended and pushed as a whole."""
+
+    __tablename__ = "alert_groups"
+    __table_args__ = (
+        CheckConstraint("severity = 'closure' OR NOT closes_property", name="closure_severity"),
+        CheckConstraint(
+            "closes_property::int + num_nonnulls(trail_id, map_feature_id) <= 1", name="one_target"
+        ),
+    )
+
+    collection = Collection.ALERTS
+    noun = "alert"
+    label_attribute = "title"
+
+    severity: Mapped[Severity]
+    title: Mapped[str]
+    body: Mapped[str] = mapped_column(default="")
+    closes_property: Mapped[bool] = mapped_column(default=False)
+    trail_id: Mapped[str | None] = mapped_column(
+        ForeignKey(Trail.id, ondelete="SET NULL"), index=True
+    )
+    map_feature_id: Mapped[str | None] = mapped_column(
+        ForeignKey(MapFeature.id, ondelete="SET NULL"), index=True
+    )
+    posted_at: Mapped[datetime]
+    # Ending a group sets this to the current time.
+    expires_at: Mapped[datetime | None]
+
+    alerts: Mapped[list[Alert]] = relationship(cascade="all, delete-orphan", lazy="selectin")
+    trail: Mapped[Trail | None] = relationship()
+    map_feature: Mapped[MapFeature | None] = relationship()
+
+    @classmethod
+    def is_active_at(cls, time: datetime) -> ColumnElement[bool]:
+        return or_(cls.expires_at.is_(None), cls.expires_at > time)
+
+    @property
+    def property_ids(self) -> list[str]:
+        return sorted(alert.property_id for alert in self.alerts)
+
+    @property_ids.setter
+    def property_ids(self, property_ids: list[str]) -> None:
+        """Keep the alerts of properties that remain, so that their ids stay valid."""
+        existing = {alert.property_id: alert for alert in self.alerts}
+        self.alerts = [
+            existing.get(property_id) or Alert(id=generate_id(), property_id=property_id)
+            for property_id in property_ids
+        ]
+
+    def get_history_values(self) -> dict[str, Any]:
+        return super().get_history_values() | {"property_ids": self.property_ids}

@@ -1,0 +1,117 @@
+"""Engines, sessions and the declarative base."""
+
+from collections.abc import AsyncIterator, Iterator
+from contextlib import contextmanager
+from datetime import datetime
+from enum import StrEnum
+from functools import cache
+from typing import Annotated, Any, ClassVar
+
+import orjson
+from fastapi import Depends, Request
+from sqlalchemy import URL, DateTime, Double, Engine, Enum, MetaData, Text, create_engine, make_url
+from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
+from sqlalchemy.orm import DeclarativeBase, Session
+
+from tamarack.settings import DatabaseSettings
+
+POOL_SIZE = 15
+# The rest of the pool is left for building public responses.
+MAX_REQUEST_SESSIONS = 10
+ASYNC_POOL_SIZE = 5
+
+CONNECT_ARGUMENTS: dict[str, Any] = {"connect_timeout": 5}
+
+
+class Base(DeclarativeBase):
+    metadata = MetaData(
+        naming_convention={
+            "pk": "pk_%(table_name)s",
+            "fk": "fk_%(table_name)s_%(column_0_N_name)s",
+            "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+            "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+            "ck": "ck_%(table_name)s_%(constraint_name)s",
+        }
+    )
+    type_annotation_map: ClassVar = {
+        str: Text,
+        float: Double,
+        datetime: DateTime(timezone=True),
+        StrEnum: Enum(StrEnum, values_callable=lambda members: [item.value for item in members]),
+    }
+
+
+def get_database_url() -> URL:
+    return make_url(DatabaseSettings().database_url).set(drivername="postgresql+psycopg")
+
+
+@cache
+def get_engine() -> Engine:
+    return create_engine(
+        get_database_url(),
+        connect_args=CONNECT_ARGUMENTS,
+        pool_size=POOL_SIZE,
+        max_overflow=0,
+        pool_pre_ping=True,
+        # Parameters include push tokens and password hashes, and exceptions get logged.
+        hide_parameters=True,
+        json_serializer=orjson.dumps,
+        json_deserializer=orjson.loads,
+    )
+
+
+def create_async_read_engine() -> AsyncEngine:
+    """For the one query of each public read: no thread, no transaction, no pre-ping."""
+    return create_async_engine(
+        get_database_url(),
+        connect_args=CONNECT_ARGUMENTS,
+        pool_size=ASYNC_POOL_SIZE,
+        max_overflow=0,
+        isolation_level="AUTOCOMMIT",
+        pool_reset_on_return=None,
+        json_deserializer=orjson.loads,
+    )
+
+
+@contextmanager
+def open_transaction() -> Iterator[Session]:
+    """Yield a session that commits on exit, or rolls back on an exception."""
+    with Session(get_engine(), expire_on_commit=False) as session, session.begin():
+        yield session
+
+
+@contextmanager
+def open_snapshot() -> Iterator[Session]:
+    """Yield a read-only session in which every query sees the same committed state."""
+    with Session(get_engine()) as session:
+        session.connection(
+            execution_options={"isolation_level": "REPEATABLE READ", "postgresql_readonly": True}
+        )
+        yield session
+
+
+async def limit_request_sessions(request: Request) -> AsyncIterator[None]:
+    """Queue surplus requests on the event loop.
+
+    If they waited for a connection in the thread pool, they could occupy every thread and
+    deadlock with the requests that hold a connection and need a thread to continue.
+    """
+    async with request.app.state.session_semaphore:
+        yield
+
+
+def get_session(
+    _: Annotated[None, Depends(limit_request_sessions, scope="function")],
+) -> Iterator[Session]:
+    with open_transaction() as session:
+        yield session
+
+
+async def get_async_read_engine(request: Request) -> AsyncEngine:
+    engine: AsyncEngine = request.app.state.async_read_engine
+    return engine
+
+
+# One transaction per request. The "function" scope commits it before the response is sent.
+DatabaseSession = Annotated[Session, Depends(get_session, scope="function")]
+AsyncReadEngine = Annotated[AsyncEngine, Depends(get_async_read_engine)]

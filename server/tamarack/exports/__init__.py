@@ -1,0 +1,1 @@
+"""Exporting content to files."""

@@ -1,0 +1,1 @@
+"""Delivery of alerts as push notifications."""
