@@ -17,11 +17,15 @@ export function getByName<Item extends { name: string }>(
   return item;
 }
 
+/** A child record's id extends its property's, and the server allows 64 characters. */
+const MAX_SLUG_LENGTH = 36;
+
 /** Derives an id or a URL path segment from a name. */
 export function createSlug(name: string): string {
   return name
     .normalize('NFD')
     .toLowerCase()
     .replace(/[^a-z0-9 -]/g, '')
-    .replace(/ +/g, '-');
+    .replace(/ +/g, '-')
+    .slice(0, MAX_SLUG_LENGTH);
 }

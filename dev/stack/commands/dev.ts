@@ -1,0 +1,30 @@
+// npm run dev
+import { getAppAddresses, printSummary } from '../addresses';
+import { runScript } from '../errors';
+import { checkServerPackages, runDatabaseCommand } from '../python';
+import { checkPortsAreFree, startServices } from '../runner';
+import {
+  getAppServices,
+  getConsoleService,
+  getServerServices,
+} from '../services';
+import { DEVELOPMENT_STACK as stack, getLocalUrl } from '../stack';
+
+runScript(async () => {
+  const { ports } = stack;
+  const services = [
+    ...getServerServices(stack),
+    ...getAppServices(ports),
+    getConsoleService(ports),
+  ];
+  await checkPortsAreFree(services);
+  checkServerPackages(stack);
+  runDatabaseCommand(stack, 'setup', '--sample');
+
+  const { cleanExit } = await startServices(stack, services);
+  printSummary([
+    ...getAppAddresses(ports),
+    ['Staff console', `${getLocalUrl(ports.console)}/console/`],
+  ]);
+  process.exitCode = (await cleanExit) ? 0 : 1;
+});

@@ -1,0 +1,51 @@
+import { spawnSync, type SpawnSyncOptions } from 'node:child_process';
+import path from 'node:path';
+
+import { SetupError } from './errors';
+import { getEnvironment, ROOT_DIRECTORY, type Stack } from './stack';
+
+const SERVER_DIRECTORY = path.join(ROOT_DIRECTORY, 'server');
+
+/** Runs a program of the server's virtual environment with the settings of `stack`. */
+export function runPoetry(
+  stack: Stack,
+  args: string[],
+  options: SpawnSyncOptions = {},
+) {
+  return spawnSync('poetry', ['--project', SERVER_DIRECTORY, 'run', ...args], {
+    cwd: ROOT_DIRECTORY,
+    env: { ...process.env, ...getEnvironment(stack) },
+    stdio: 'inherit',
+    ...options,
+  });
+}
+
+export function checkServerPackages(stack: Stack) {
+  // Poetry installs the project itself after all of its dependencies.
+  const script = 'from importlib.metadata import version; version("tamarack")';
+  const { error, status } = runPoetry(stack, ['python', '-c', script], {
+    stdio: 'ignore',
+  });
+  if (error) {
+    throw new SetupError(
+      'Cannot run `poetry`. Install Poetry 2, then run `poetry -C server install`.',
+    );
+  }
+  if (status !== 0) {
+    throw new SetupError(
+      "The server's packages are not installed. Run `poetry -C server install`.",
+    );
+  }
+}
+
+/** Runs a command of database.py, and throws its error output if it fails. */
+export function runDatabaseCommand(stack: Stack, ...args: string[]) {
+  const { status, stderr } = runPoetry(
+    stack,
+    ['python', '-m', 'dev.stack.database', ...args],
+    { stdio: ['ignore', 'inherit', 'pipe'] },
+  );
+  if (status !== 0) {
+    throw new SetupError(String(stderr).trim());
+  }
+}

@@ -1,0 +1,56 @@
+import type { Ports, Stack } from './stack';
+
+/** A long-running process, started in the repository's root. */
+export interface Service {
+  name: string;
+  command: string;
+  /** The service is ready once all of these accept connections. */
+  ports: number[];
+}
+
+const POETRY_RUN = 'poetry --project server run';
+
+export const PREVIEW_CONFIG_PATH = 'dev/preview/vite.config.ts';
+
+/** Returns the server and its stand-ins, which `npm run dev` and the browser tests share. */
+export function getServerServices({ ports, apiHost }: Stack): Service[] {
+  return [
+    {
+      name: 'api',
+      command: `${POETRY_RUN} tamarack serve --host ${apiHost} --port ${ports.api}`,
+      ports: [ports.api],
+    },
+  ];
+}
+
+/** Returns the bundlers that serve the app to phones and to the browser. */
+export function getAppServices(ports: Ports): Service[] {
+  return [
+    {
+      name: 'metro',
+      command: `react-native start --port ${ports.metro} --no-interactive`,
+      ports: [ports.metro],
+    },
+    {
+      name: 'preview',
+      command: `vite --config ${PREVIEW_CONFIG_PATH} --port ${ports.preview} --strictPort --logLevel warn`,
+      ports: [ports.preview],
+    },
+  ];
+}
+
+export function getConsoleService(ports: Ports): Service {
+  return {
+    name: 'console',
+    command: `vite editor --port ${ports.console} --strictPort --logLevel warn`,
+    ports: [ports.console],
+  };
+}
+
+export function getFakeApiService(ports: Ports): Service {
+  return {
+    name: 'fake-api',
+    command: `tsx dev/fake-api/main.ts --port ${ports.api}`,
+    ports: [ports.api],
+  };
+}

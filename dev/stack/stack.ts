@@ -1,0 +1,56 @@
+import path from 'node:path';
+
+export const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
+
+export const DEVELOPMENT_PORTS = {
+  api: 8000,
+  preview: 5173,
+  console: 5174,
+  metro: 8081,
+};
+
+export type Ports = typeof DEVELOPMENT_PORTS;
+
+/** One instance of the server with everything around it. */
+export interface Stack {
+  ports: Ports;
+  /** The address that the API listens on. */
+  apiHost: string;
+  databaseUrl: string;
+  /** Holds uploads, keys and whatever else the processes write. */
+  dataDirectory: string;
+}
+
+export const DEVELOPMENT_STACK: Stack = {
+  ports: DEVELOPMENT_PORTS,
+  // Phones on the local network connect to the API.
+  apiHost: '0.0.0.0',
+  databaseUrl: process.env.DATABASE_URL || 'postgresql:///tamarack',
+  dataDirectory: path.join(ROOT_DIRECTORY, '.local'),
+};
+
+/** Returns the URL of the database `name` on the development database's server. */
+export function getSiblingDatabaseUrl(name: string): string {
+  // `URL` cannot parse every address that libpq accepts, such as postgresql://user@/db.
+  return DEVELOPMENT_STACK.databaseUrl.replace(
+    /^([^/]*\/\/[^/?]*)[^?]*/,
+    `$1/${name}`,
+  );
+}
+
+export function getLocalUrl(port: number): string {
+  return `http://localhost:${port}`;
+}
+
+/** Returns the environment variables that every process of `stack` receives. */
+export function getEnvironment(stack: Stack): Record<string, string> {
+  return {
+    DATABASE_URL: stack.databaseUrl,
+    SECRET_KEY: 'development-only-secret-key-0123456789',
+    TIME_ZONE: 'America/New_York',
+    MEDIA_DIRECTORY: path.join(stack.dataDirectory, 'media'),
+    CONSOLE_DIRECTORY: path.join(stack.dataDirectory, 'console'),
+    PYTHONUNBUFFERED: '1',
+    VITE_API_BASE_URL: getLocalUrl(stack.ports.api),
+  };
+}

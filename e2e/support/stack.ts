@@ -1,0 +1,37 @@
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import {
+  DEVELOPMENT_PORTS,
+  getLocalUrl,
+  getSiblingDatabaseUrl,
+  type Ports,
+  type Stack,
+} from '../../dev/stack/stack';
+
+/** The first of ten consecutive ports. Runs with different values share nothing. */
+export const PORT_BASE = Number(process.env.E2E_PORT_BASE || 9100);
+
+const ports = Object.fromEntries(
+  Object.keys(DEVELOPMENT_PORTS).map((name, index) => [
+    name,
+    PORT_BASE + index,
+  ]),
+) as Ports;
+
+const instanceName = `tamarack_e2e_${PORT_BASE}`;
+
+export const E2E_STACK: Stack = {
+  ports,
+  apiHost: '127.0.0.1',
+  databaseUrl: getSiblingDatabaseUrl(instanceName),
+  dataDirectory: path.join(tmpdir(), instanceName),
+};
+
+export const API_URL = getLocalUrl(ports.api);
+/** The phone with the panel that simulates the network, permissions and position. */
+export const PREVIEW_URL = getLocalUrl(ports.preview);
+/** The phone alone. */
+export const PHONE_URL = `${PREVIEW_URL}/phone.html`;
+/** The API serves the built console, as it does in production. */
+export const CONSOLE_URL = `${API_URL}/console/`;
