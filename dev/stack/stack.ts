@@ -29,13 +29,13 @@ export const DEVELOPMENT_STACK: Stack = {
   dataDirectory: path.join(ROOT_DIRECTORY, '.local'),
 };
 
-/** Returns the URL of the database `name` on the development database's server. */
-export function getSiblingDatabaseUrl(name: string): string {
+/** Returns the URL of the database `name` on the same server as `databaseUrl`. */
+export function getSiblingDatabaseUrl(
+  name: string,
+  databaseUrl = DEVELOPMENT_STACK.databaseUrl,
+): string {
   // `URL` cannot parse every address that libpq accepts, such as postgresql://user@/db.
-  return DEVELOPMENT_STACK.databaseUrl.replace(
-    /^([^/]*\/\/[^/?]*)[^?]*/,
-    `$1/${name}`,
-  );
+  return databaseUrl.replace(/^([^/]*\/\/[^/?]*)[^?]*/, `$1/${name}`);
 }
 
 export function getLocalUrl(port: number): string {
