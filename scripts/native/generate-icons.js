@@ -1,4 +1,5 @@
 /** Renders the app, notification and splash icons from src/assets/logo.svg. */
+const { Buffer } = require('node:buffer');
 const fs = require('node:fs');
 const path = require('node:path');
 const sharp = require('sharp');
