@@ -9,7 +9,7 @@ from fastapi import APIRouter, FastAPI
 from fastapi.responses import RedirectResponse
 from pydantic.alias_generators import to_camel
 
-from tamarack import health
+from tamarack import admin, health
 from tamarack.accounts.router import router as accounts_router
 from tamarack.body_limits import BodyLimitMiddleware
 from tamarack.content.broadcast import RevisionBroadcaster
@@ -35,6 +35,7 @@ ROUTERS: list[APIRouter] = [
     push_router,
     imports_router,
     exports_router,
+    admin.router,
 ]
 
 

@@ -3,8 +3,8 @@
 A `ValueError` raised by a validator is shown to staff next to the field, word for word.
 """
 
-from datetime import UTC, datetime
-from typing import Annotated
+from datetime import UTC, date, datetime
+from typing import Annotated, TypeVar
 
 from pydantic import (
     AfterValidator,
@@ -24,6 +24,8 @@ from tamarack.clock import format_instant, truncate_to_milliseconds
 
 MIN_YEAR = 1900
 MAX_YEAR = 2200
+
+Comparable = TypeVar("Comparable", date, datetime, float, int, str)
 
 
 class ApiModel(BaseModel):
@@ -67,10 +69,18 @@ def validate_optional_web_url(url: str | None) -> str | None:
     return validate_web_url(url) if url else None
 
 
-def normalize_instant(instant: datetime) -> datetime:
-    if not MIN_YEAR <= instant.year <= MAX_YEAR:
+def validate_year(day: date) -> date:
+    if not MIN_YEAR <= day.year <= MAX_YEAR:
         raise ValueError(f"Enter a year between {MIN_YEAR} and {MAX_YEAR}.")
-    return truncate_to_milliseconds(instant.astimezone(UTC))
+    return day
+
+
+def normalize_instant(instant: datetime) -> datetime:
+    # Checked before conversion, which overflows near year 1, and after, which can change the year.
+    validate_year(instant)
+    utc_instant = instant.astimezone(UTC)
+    validate_year(utc_instant)
+    return truncate_to_milliseconds(utc_instant)
 
 
 RecordId = Annotated[str, StringConstraints(pattern=r"^[A-Za-z0-9_-]{1,64}$")]
@@ -88,6 +98,8 @@ OptionalWebUrl = Annotated[UrlText | None, AfterValidator(validate_optional_web_
 Latitude = Annotated[float, Field(ge=-90, le=90)]
 Longitude = Annotated[float, Field(ge=-180, le=180)]
 
+CalendarDate = Annotated[date, AfterValidator(validate_year)]
+
 # Milliseconds and "Z": JavaScript drops microseconds, and "+00:00" needs escaping in a URL.
 Instant = Annotated[
     AwareDatetime,
@@ -102,3 +114,14 @@ class Bounds(ApiModel):
     s: Latitude
     e: Longitude
     w: Longitude
+
+
+def check_range_end(end: Comparable, start: Comparable | None, message: str) -> Comparable:
+    """Return `end` unless it precedes `start`, which is None if its own field is invalid."""
+    if start is not None and end < start:
+        raise ValueError(message)
+    return end
+
+
+def remove_duplicates(items: list[Comparable]) -> list[Comparable]:
+    return list(dict.fromkeys(items))

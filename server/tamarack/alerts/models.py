@@ -1,10 +1,11 @@
 from datetime import datetime
 from typing import Any
 
-from sqlalchemy import CheckConstraint, ColumnElement, ForeignKey, UniqueConstraint, or_
-from sqlalchemy.orm import Mapped, mapped_column, relationship
+from sqlalchemy import CheckConstraint, ColumnElement, ForeignKey, UniqueConstraint, or_, select
+from sqlalchemy.orm import Mapped, column_property, mapped_column, relationship
 
 from tamarack.alerts.schemas import Severity
+from tamarack.clock import get_current_time
 from tamarack.content.collections import Collection
 from tamarack.content.models import ContentRecord, generate_id
 from tamarack.database import Base
@@ -56,9 +57,25 @@ class AlertGroup(ContentRecord):
     trail: Mapped[Trail | None] = relationship()
     map_feature: Mapped[MapFeature | None] = relationship()
 
+    trail_name: Mapped[str | None] = column_property(
+        select(Trail.name).where(Trail.id == trail_id).scalar_subquery(), deferred=True
+    )
+    map_feature_name: Mapped[str | None] = column_property(
+        select(MapFeature.name).where(MapFeature.id == map_feature_id).scalar_subquery(),
+        deferred=True,
+    )
+
     @classmethod
     def is_active_at(cls, time: datetime) -> ColumnElement[bool]:
         return or_(cls.expires_at.is_(None), cls.expires_at > time)
+
+    @property
+    def is_active(self) -> bool:
+        return self.expires_at is None or self.expires_at > get_current_time()
+
+    @property
+    def property_names(self) -> list[str]:
+        return sorted(alert.property_name for alert in self.alerts)
 
     @property
     def property_ids(self) -> list[str]:

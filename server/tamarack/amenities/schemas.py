@@ -1,6 +1,15 @@
 from enum import StrEnum
+from typing import Literal
 
-from tamarack.schemas import ApiModel
+from tamarack.editing.schemas import (
+    AdminRecord,
+    ListQuery,
+    Versioned,
+)
+from tamarack.schemas import (
+    ApiModel,
+    Name,
+)
 
 
 class AmenityIcon(StrEnum):
@@ -32,3 +41,20 @@ class Amenity(ApiModel):
     id: str
     name: str
     icon: AmenityIcon
+
+
+class AdminAmenity(AdminRecord, Amenity):
+    pass
+
+
+class AmenityInput(ApiModel):
+    name: Name
+    icon: AmenityIcon
+
+
+class AmenityUpdate(Versioned, AmenityInput):
+    pass
+
+
+class AmenityQuery(ListQuery):
+    sort: Literal["name", "updatedAt"] = "name"

@@ -20,7 +20,7 @@ from tamarack.map_features.models import MapFeature
 from tamarack.must_sees.models import MustSee
 from tamarack.properties.models import Property
 from tamarack.regions.models import Region
-from tamarack.regions.service import select_regions
+from tamarack.regions.queries import select_regions
 from tamarack.shop_categories.models import ShopCategory
 from tamarack.trails.models import Trail
 
@@ -79,7 +79,7 @@ def serialize_collection(session: Session, collection: Collection, changed_at: d
         case Collection.MAP_FEATURES:
             return serialize_map_features(session)
         case Collection.REGIONS:
-            records = session.execute(select_regions().order_by(Region.name))
+            records = session.scalars(select_regions().order_by(Region.name))
         case Collection.AMENITIES:
             records = session.scalars(select(Amenity).order_by(Amenity.name))
         case Collection.PROPERTIES:

@@ -1,8 +1,10 @@
 from enum import StrEnum
+from typing import Literal
 
 from pydantic import Field
 
-from tamarack.schemas import ApiModel
+from tamarack.editing.schemas import AdminPropertyChild, PropertyChildQuery, Versioned
+from tamarack.schemas import ApiModel, Latitude, Longitude, LongText, Name, RecordId
 
 
 class MapFeatureKind(StrEnum):
@@ -26,3 +28,25 @@ class MapFeature(ApiModel):
     name: str
     description: str
     accessible: bool | None = Field(description="Null if not assessed.")
+
+
+class AdminMapFeature(AdminPropertyChild, MapFeature):
+    pass
+
+
+class MapFeatureInput(ApiModel):
+    property_id: RecordId
+    kind: MapFeatureKind
+    lat: Latitude
+    lng: Longitude
+    name: Name
+    description: LongText = ""
+    accessible: bool | None = None
+
+
+class MapFeatureUpdate(Versioned, MapFeatureInput):
+    pass
+
+
+class MapFeatureQuery(PropertyChildQuery):
+    sort: Literal["name", "propertyName", "kind", "updatedAt"] = "name"

@@ -1,12 +1,17 @@
-from fastapi import APIRouter
+from fastapi import APIRouter, UploadFile
 from fastapi.responses import FileResponse
 
-from tamarack.errors import NotFoundError
-from tamarack.media.schemas import ImageId
-from tamarack.media.storage import get_image_path
-from tamarack.media.urls import MEDIA_PREFIX, ImageSize
+from tamarack.body_limits import limit_body
+from tamarack.errors import FieldError, NotFoundError
+from tamarack.media.images import InvalidImageError
+from tamarack.media.schemas import ImageId, UploadedImage
+from tamarack.media.storage import get_image_path, store_image
+from tamarack.media.urls import MEDIA_PREFIX, ImageSize, get_image_url
+
+MAX_UPLOAD_MEGABYTES = 20
 
 router = APIRouter(tags=["media"])
+admin_router = APIRouter(tags=["media"])
 
 
 @router.get(
@@ -20,3 +25,18 @@ def get_image(id: ImageId, size: ImageSize) -> FileResponse:
         raise NotFoundError("This image doesn’t exist.")
     headers = {"Cache-Control": "public, max-age=31536000, immutable"}
     return FileResponse(path, media_type="image/webp", headers=headers)
+
+
+@admin_router.post("/images", status_code=201)
+@limit_body(megabytes=MAX_UPLOAD_MEGABYTES)
+async def upload_image(file: UploadFile) -> UploadedImage:
+    """Store an image upright, without its metadata, in hero and thumbnail sizes."""
+    try:
+        image_id = await store_image(await file.read())
+    except InvalidImageError as error:
+        raise FieldError("file", str(error)) from error
+    return UploadedImage(
+        id=image_id,
+        url=get_image_url(image_id, ImageSize.HERO),
+        thumbnail_url=get_image_url(image_id, ImageSize.THUMBNAIL),
+    )

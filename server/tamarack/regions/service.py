@@ -1,24 +1,29 @@
-from typing import Any
+from sqlalchemy.orm import Session
 
-from sqlalchemy import Select, func, select
-
-from tamarack.properties.models import Property
+from tamarack.content.writer import ContentWriter
+from tamarack.editing.listing import RecordPage, fetch_page, matches_search
+from tamarack.editing.records import (
+    check_name_is_unique,
+    get_column_values,
+    get_record,
+    save_record,
+)
 from tamarack.regions.models import Region
+from tamarack.regions.queries import PROPERTY_COUNT, REGION_TOTALS, select_regions
+from tamarack.regions.schemas import RegionInput, RegionQuery
 
 
-def select_regions() -> Select[*tuple[Any, ...]]:
-    """Select each region's columns with its effective `bounds` and its `property_count`."""
-    extent = func.jsonb_build_object(
-        *("n", func.max(Property.lat), "s", func.min(Property.lat)),
-        *("e", func.max(Property.lng), "w", func.min(Property.lng)),
-    )
-    totals = (
-        select(Property.region_id, extent.label("extent"), func.count().label("property_count"))
-        .group_by(Property.region_id)
-        .subquery()
-    )
-    return select(
-        Region.__table__,
-        func.coalesce(Region.custom_bounds, totals.c.extent).label("bounds"),
-        func.coalesce(totals.c.property_count, 0).label("property_count"),
-    ).outerjoin(totals, totals.c.region_id == Region.id)
+def list_regions(session: Session, query: RegionQuery) -> RecordPage[Region]:
+    statement = select_regions().where(matches_search(query.search, Region.name))
+    sort_column = PROPERTY_COUNT if query.sort == "propertyCount" else None
+    return fetch_page(session, statement, query, sort_column)
+
+
+def get_region(session: Session, region_id: str) -> Region:
+    return get_record(session, Region, region_id, REGION_TOTALS)
+
+
+def save_region(writer: ContentWriter, region: Region, body: RegionInput) -> Region:
+    check_name_is_unique(writer.session, region, body.name)
+    save_record(writer, region, get_column_values(body))
+    return get_region(writer.session, region.id)

@@ -1,8 +1,10 @@
 from enum import StrEnum
+from typing import Annotated, Literal
 
 from pydantic import Field
 
-from tamarack.schemas import ApiModel
+from tamarack.editing.schemas import AdminPropertyChild, PropertyChildQuery, Versioned
+from tamarack.schemas import ApiModel, Latitude, Longitude, Name, RecordId, ShortText
 
 
 class Difficulty(StrEnum):
@@ -26,3 +28,48 @@ class Trail(ApiModel):
     surface: str = Field(description="Empty if unknown.")
     accessible: bool | None = Field(description="Null if not assessed.")
     segments: list[Segment]
+
+
+class AdminTrailSummary(AdminPropertyChild):
+    """A trail without its geometry."""
+
+    id: str
+    property_id: str
+    name: str
+    difficulty: Difficulty | None
+    surface: str
+    accessible: bool | None
+    segment_count: int
+    length_m: float
+
+
+class AdminTrail(AdminTrailSummary):
+    segments: list[Segment]
+
+
+class SegmentInput(ApiModel):
+    name: ShortText = ""
+    coordinates: list[tuple[Longitude, Latitude]] = Field(min_length=2, fail_fast=True)
+    length_m: float | None = Field(None, ge=0, le=40_000_000, description="Computed if null.")
+
+
+class TrailFields(ApiModel):
+    property_id: RecordId
+    name: Name
+    difficulty: Difficulty | None = None
+    surface: ShortText = ""
+    accessible: bool | None = None
+
+
+class TrailInput(TrailFields):
+    segments: list[SegmentInput] = Field(min_length=1, fail_fast=True)
+
+
+class TrailUpdate(Versioned, TrailFields):
+    segments: Annotated[list[SegmentInput], Field(min_length=1, fail_fast=True)] | None = Field(
+        None, description="Null keeps the current segments."
+    )
+
+
+class TrailQuery(PropertyChildQuery):
+    sort: Literal["name", "propertyName", "difficulty", "lengthM", "updatedAt"] = "name"

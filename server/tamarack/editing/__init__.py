@@ -1,0 +1,1 @@
+"""What the editor API does alike for every kind of content."""

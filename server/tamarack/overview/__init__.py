@@ -1,0 +1,1 @@
+"""The console's start page and configuration."""
