@@ -3,6 +3,8 @@
 from collections.abc import Mapping, Sequence
 from typing import Any
 
+from pydantic.alias_generators import to_camel
+
 MAX_FIELD_ERRORS = 50
 
 REQUIRED_MESSAGE = "This is required."
@@ -55,7 +57,8 @@ def get_field_path(error: Mapping[str, Any]) -> str:
     source, *path = error["loc"]
     if not path or error["type"] == "json_invalid":
         return str(source)
-    return ".".join(str(part) for part in path)
+    # An error in a validated default carries the attribute's name instead of its alias.
+    return ".".join(to_camel(str(part)) for part in path)
 
 
 def describe_validation_errors(errors: Sequence[Mapping[str, Any]]) -> dict[str, str]:

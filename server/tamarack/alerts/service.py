@@ -4,10 +4,10 @@ from sqlalchemy.orm import Session, selectinload, undefer
 from tamarack.alerts.models import Alert, AlertGroup
 from tamarack.alerts.schemas import AlertGroupFields, AlertGroupInput, AlertGroupQuery, Severity
 from tamarack.clock import get_current_time
-from tamarack.content.writer import ContentWriter
+from tamarack.content.writer import ContentWriter, get_changes
 from tamarack.editing.listing import RecordPage, contains_word, fetch_page, matches_property_name
 from tamarack.editing.records import check_references, get_column_values, get_record, save_record
-from tamarack.errors import FieldError
+from tamarack.errors import ConflictError, FieldError
 from tamarack.map_features.models import MapFeature
 from tamarack.properties.models import Property
 from tamarack.push.outbox import enqueue_alert_push
@@ -87,8 +87,8 @@ def post_alert_group(writer: ContentWriter, body: AlertGroupInput) -> AlertGroup
     group = writer.session.get(AlertGroup, body.id)
     if group is None:
         group = AlertGroup(id=body.id, posted_at=writer.now)
-    elif group.version > 1:
-        return get_alert_group(writer.session, group.id)
+    elif group.version > 1 and get_changes(group, get_column_values(body)):
+        raise ConflictError("This alert is already posted and has changed since. Edit it instead.")
     return save_alert_group(writer, group, body)
 
 

@@ -44,7 +44,10 @@ class RevisionBroadcaster:
 
     async def _listen(self) -> None:
         async with await psycopg.AsyncConnection.connect(
-            self._conninfo, autocommit=True, **CONNECT_ARGUMENTS
+            self._conninfo,
+            autocommit=True,
+            application_name="tamarack-revisions",
+            **CONNECT_ARGUMENTS,
         ) as connection:
             await connection.execute(f"LISTEN {REVISION_CHANNEL}")
             while True:

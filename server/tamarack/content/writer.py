@@ -20,6 +20,11 @@ from tamarack.trails.models import Trail
 Record = TypeVar("Record", bound=ContentRecord)
 
 
+def get_changes(record: ContentRecord, values: dict[str, Any]) -> dict[str, Any]:
+    """Return the items of `values` that differ from the attributes of `record`."""
+    return {name: value for name, value in values.items() if getattr(record, name) != value}
+
+
 class ContentWriter:
     """Applies changes, records their history and tracks what they affect."""
 
@@ -41,7 +46,7 @@ class ContentWriter:
 
     def update(self, record: ContentRecord, **values: Any) -> bool:
         """Set attributes of `record`. Return False, and write nothing, if none differs."""
-        changes = {name: value for name, value in values.items() if getattr(record, name) != value}
+        changes = get_changes(record, values)
         if not changes:
             return False
         previous_values = record.get_history_values()
