@@ -8,6 +8,7 @@ import typer
 from sqlalchemy import NullPool, create_engine, text
 from sqlalchemy.exc import OperationalError, ProgrammingError
 
+from dev.accounts.loader import load_test_logins
 from dev.sample.loader import load_sample
 from tamarack.database import CONNECT_ARGUMENTS, get_database_url, get_engine
 from tamarack.migrate import migrate_database
@@ -53,11 +54,12 @@ def create_database_if_missing() -> None:
 
 @app.command("setup")
 def set_up_database(sample: bool = False) -> None:
-    """Create and migrate the database. With --sample, also load the sample content."""
+    """Create and migrate the database. With --sample, also load the sample and test logins."""
     with report_connection_errors():
         create_database_if_missing()
     migrate_database()
     if sample:
+        load_test_logins()
         load_sample()
 
 

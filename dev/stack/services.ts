@@ -20,6 +20,11 @@ export function getServerServices({ ports, apiHost }: Stack): Service[] {
       command: `${POETRY_RUN} tamarack serve --host ${apiHost} --port ${ports.api}`,
       ports: [ports.api],
     },
+    {
+      name: 'mail',
+      command: `${POETRY_RUN} python -m dev.mail.server --smtp-port ${ports.smtp} --inbox-port ${ports.inbox}`,
+      ports: [ports.smtp, ports.inbox],
+    },
   ];
 }
 

@@ -7,6 +7,8 @@ export const DEVELOPMENT_PORTS = {
   preview: 5173,
   console: 5174,
   metro: 8081,
+  smtp: 1025,
+  inbox: 1080,
 };
 
 export type Ports = typeof DEVELOPMENT_PORTS;
@@ -16,6 +18,7 @@ export interface Stack {
   ports: Ports;
   /** The address that the API listens on. */
   apiHost: string;
+  consoleUrl: string;
   databaseUrl: string;
   /** Holds uploads, keys and whatever else the processes write. */
   dataDirectory: string;
@@ -25,6 +28,7 @@ export const DEVELOPMENT_STACK: Stack = {
   ports: DEVELOPMENT_PORTS,
   // Phones on the local network connect to the API.
   apiHost: '0.0.0.0',
+  consoleUrl: `${getLocalUrl(DEVELOPMENT_PORTS.console)}/console/`,
   databaseUrl: process.env.DATABASE_URL || 'postgresql:///tamarack',
   dataDirectory: path.join(ROOT_DIRECTORY, '.local'),
 };
@@ -50,6 +54,12 @@ export function getEnvironment(stack: Stack): Record<string, string> {
     TIME_ZONE: 'America/New_York',
     MEDIA_DIRECTORY: path.join(stack.dataDirectory, 'media'),
     CONSOLE_DIRECTORY: path.join(stack.dataDirectory, 'console'),
+    CONSOLE_URL: stack.consoleUrl,
+    SECURE_COOKIE: 'false',
+    SMTP_HOST: '127.0.0.1',
+    SMTP_PORT: String(stack.ports.smtp),
+    SMTP_SECURITY: 'none',
+    MAIL_FROM: 'Tamarack <tamarack@example.org>',
     PYTHONUNBUFFERED: '1',
     VITE_API_BASE_URL: getLocalUrl(stack.ports.api),
   };

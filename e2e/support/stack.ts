@@ -24,6 +24,8 @@ const instanceName = `tamarack_e2e_${PORT_BASE}`;
 export const E2E_STACK: Stack = {
   ports,
   apiHost: '127.0.0.1',
+  // The API serves the built console, as it does in production.
+  consoleUrl: `${getLocalUrl(ports.api)}/console/`,
   databaseUrl: getSiblingDatabaseUrl(instanceName),
   dataDirectory: path.join(tmpdir(), instanceName),
 };
@@ -33,5 +35,6 @@ export const API_URL = getLocalUrl(ports.api);
 export const PREVIEW_URL = getLocalUrl(ports.preview);
 /** The phone alone. */
 export const PHONE_URL = `${PREVIEW_URL}/phone.html`;
-/** The API serves the built console, as it does in production. */
-export const CONSOLE_URL = `${API_URL}/console/`;
+export const CONSOLE_URL = E2E_STACK.consoleUrl;
+/** Lists the mail that the server sent. */
+export const INBOX_URL = getLocalUrl(ports.inbox);

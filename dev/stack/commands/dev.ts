@@ -1,5 +1,6 @@
 // npm run dev
-import { getAppAddresses, printSummary } from '../addresses';
+import testLogins from '../../accounts/logins.json';
+import { getAppAddresses, printSummary, type SummaryRow } from '../addresses';
 import { runScript } from '../errors';
 import { checkServerPackages, runDatabaseCommand } from '../python';
 import { checkPortsAreFree, startServices } from '../runner';
@@ -24,7 +25,14 @@ runScript(async () => {
   const { cleanExit } = await startServices(stack, services);
   printSummary([
     ...getAppAddresses(ports),
-    ['Staff console', `${getLocalUrl(ports.console)}/console/`],
+    ['Staff console', stack.consoleUrl],
+    ...Object.entries(testLogins).map(
+      ([role, { email, password }]): SummaryRow => [
+        `Test ${role}`,
+        `${email} / ${password}`,
+      ],
+    ),
+    ['Mail inbox', getLocalUrl(ports.inbox)],
   ]);
   process.exitCode = (await cleanExit) ? 0 : 1;
 });
