@@ -55,7 +55,9 @@ function buildBundle(platform, bundlePath) {
 }
 
 function findForbiddenModules(platform, bundlePath) {
-  const { sources } = JSON.parse(fs.readFileSync(`${bundlePath}.map`, 'utf8'));
+  // Metro writes an index map, with one section per module.
+  const { sections } = JSON.parse(fs.readFileSync(`${bundlePath}.map`, 'utf8'));
+  const sources = sections.flatMap(section => section.map.sources);
   const modulePaths = sources.map(source =>
     path.relative(ROOT, source).replaceAll(path.sep, '/'),
   );
