@@ -22,7 +22,14 @@ module.exports = {
   root: true,
   extends: '@react-native',
   plugins: ['import'],
-  ignorePatterns: ['dist/', 'build/', 'server/', 'src/api/schema.ts'],
+  ignorePatterns: [
+    '.local/',
+    'test-results/',
+    'dist/',
+    'build/',
+    'server/',
+    'src/api/schema.ts',
+  ],
   settings: {
     'import/resolver': { node: { extensions: ['.js', '.ts', '.tsx'] } },
   },

@@ -8,6 +8,7 @@ const TRANSFORMED_PACKAGES = [
   'flatqueue',
   'kdbush',
   'lucide-react-native',
+  'plist',
   'react-error-boundary',
   'standard-navigation',
   'suncalc',

@@ -1,0 +1,3 @@
+export function PreviewMapView() {
+  return null;
+}

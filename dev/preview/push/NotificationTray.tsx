@@ -1,0 +1,5 @@
+import type { FakePush } from '../../fakes/fakePush';
+
+export function NotificationTray(_props: { push: FakePush }) {
+  return null;
+}

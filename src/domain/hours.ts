@@ -1,0 +1,145 @@
+import { isAlertActive } from './alerts';
+import {
+  addDays,
+  getLocalTime,
+  MINUTES_PER_DAY,
+  type CalendarDate,
+} from './calendar';
+import type { Alert, Property } from './content';
+import {
+  getDaySchedule,
+  isInSeason,
+  isRuleForDate,
+  shiftBoundary,
+  type Boundary,
+  type Interval,
+  type ScheduledProperty,
+} from './schedule';
+
+/** Boundaries count minutes from midnight of `today`, in the property's zone. */
+export type OpenStatus = { today: CalendarDate } & (
+  | {
+      state: 'open';
+      /** Null when it stays open for the coming week. */
+      closesAt: Boundary | null;
+    }
+  | {
+      state: 'closed';
+      /** Null when no opening is known. */
+      opensAt: Boundary | null;
+      /** The closure alert's title, the exception's note or a `closedNote`. */
+      note: string | null;
+      isClosedByAlert: boolean;
+    }
+  | { state: 'not_posted' }
+);
+
+const CLOSING_SEARCH_DAY_COUNT = 7;
+const OPENING_SEARCH_DAY_COUNT = 366;
+
+/** Returns the intervals that open `dayOffset` days after `today`. */
+function getShiftedIntervals(
+  property: ScheduledProperty,
+  today: CalendarDate,
+  dayOffset: number,
+): Interval[] {
+  const { intervals } = getDaySchedule(property, addDays(today, dayOffset));
+  return intervals.map(({ open, close }) => ({
+    open: shiftBoundary(open, dayOffset),
+    close: shiftBoundary(close, dayOffset),
+  }));
+}
+
+/** Returns the interval that contains `minuteOfDay`, or else the next one. */
+function findNextInterval(
+  property: ScheduledProperty,
+  today: CalendarDate,
+  minuteOfDay: number,
+): Interval | null {
+  // Yesterday's interval can run past midnight.
+  for (let offset = -1; offset <= OPENING_SEARCH_DAY_COUNT; offset += 1) {
+    const interval = getShiftedIntervals(property, today, offset).find(
+      ({ close }) => close.minutes > minuteOfDay,
+    );
+    if (interval) {
+      return interval;
+    }
+  }
+  return null;
+}
+
+/** Extends `firstClose` through the intervals that follow it with no gap. */
+function findClosingTime(
+  property: ScheduledProperty,
+  today: CalendarDate,
+  firstClose: Boundary,
+): Boundary | null {
+  let closesAt = firstClose;
+  for (let offset = 0; offset <= CLOSING_SEARCH_DAY_COUNT; offset += 1) {
+    for (const interval of getShiftedIntervals(property, today, offset)) {
+      const isContiguous = interval.open.minutes <= closesAt.minutes;
+      if (isContiguous && interval.close.minutes > closesAt.minutes) {
+        closesAt = interval.close;
+      }
+    }
+    if (closesAt.minutes < (offset + 1) * MINUTES_PER_DAY) {
+      return closesAt;
+    }
+  }
+  return null;
+}
+
+/** Prefers today's rule, then this season's, then any other. */
+function findClosedNote(
+  { hours }: ScheduledProperty,
+  today: CalendarDate,
+): string | null {
+  const seasonRules = hours.filter(rule => isInSeason(rule, today));
+  const candidates = [
+    ...hours.filter(rule => isRuleForDate(rule, today)),
+    ...(seasonRules.length > 0 ? seasonRules : hours),
+  ];
+  return candidates.find(rule => rule.closedNote)?.closedNote ?? null;
+}
+
+/** A whole-property closure wins, then a dated exception, then the rules. */
+export function getOpenStatus(
+  property: ScheduledProperty & Pick<Property, 'id'>,
+  alerts: readonly Alert[],
+  now: Date,
+): OpenStatus {
+  const { date: today, minuteOfDay } = getLocalTime(now, property.timeZone);
+  const closure = alerts.find(
+    alert =>
+      alert.closesProperty &&
+      alert.propertyId === property.id &&
+      isAlertActive(alert, now),
+  );
+  if (closure) {
+    return {
+      today,
+      state: 'closed',
+      opensAt: null,
+      note: closure.title,
+      isClosedByAlert: true,
+    };
+  }
+
+  const { isPosted, exception } = getDaySchedule(property, today);
+  if (!isPosted) {
+    return { today, state: 'not_posted' };
+  }
+
+  const interval = findNextInterval(property, today, minuteOfDay);
+  if (interval && interval.open.minutes <= minuteOfDay) {
+    const closesAt = findClosingTime(property, today, interval.close);
+    return { today, state: 'open', closesAt };
+  }
+  return {
+    today,
+    state: 'closed',
+    opensAt: interval?.open ?? null,
+    note: exception ? exception.note || null : findClosedNote(property, today),
+    isClosedByAlert: false,
+  };
+}

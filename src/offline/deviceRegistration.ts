@@ -1,0 +1,65 @@
+import type { ApiClient } from '../api/client';
+import type { PushService } from '../services/push';
+import type { Clock } from '../services/system';
+import type { StoredValue } from './storedValue';
+import { coalesceRuns } from './tasks';
+
+export interface RegistrationSources {
+  api: ApiClient;
+  push: PushService;
+  clock: Clock;
+  registeredToken: StoredValue<string | null>;
+  /** The properties to be notified of: empty with alerts off, null if unknown. */
+  getSubscribedIds(): string[] | null;
+}
+
+/**
+ * Returns a function that brings the server's registration up to date. It sends
+ * one request at a time, skips a state that the server has acknowledged since
+ * launch, and never rejects: a failure is repeated by the next call.
+ */
+export function createRegistrationSync({
+  api,
+  push,
+  clock,
+  registeredToken,
+  getSubscribedIds,
+}: RegistrationSources): () => Promise<void> {
+  let acknowledgedState: string | null = null;
+
+  async function sendState(pushToken: string, favoritePropertyIds: string[]) {
+    const state = JSON.stringify([pushToken, favoritePropertyIds]);
+    if (state === acknowledgedState) {
+      return;
+    }
+    // A request that fails may still have reached the server.
+    acknowledgedState = null;
+    const updatedAt = clock.getNow().toISOString();
+    await api.putDevice({ pushToken, favoritePropertyIds, updatedAt });
+    acknowledgedState = state;
+  }
+
+  async function updateRegistration() {
+    const propertyIds = getSubscribedIds();
+    if (!propertyIds) {
+      return;
+    }
+    await registeredToken.loadValue();
+    const previousToken = registeredToken.store.getState().value;
+    // A phone that never subscribed requests no token and sends nothing.
+    const token =
+      propertyIds.length > 0 ? await push.getToken() : previousToken;
+    if (!token) {
+      return;
+    }
+    if (token !== previousToken) {
+      if (previousToken) {
+        await sendState(previousToken, []);
+      }
+      await registeredToken.updateValue(() => token);
+    }
+    await sendState(token, propertyIds);
+  }
+
+  return coalesceRuns(() => updateRegistration().catch(() => undefined));
+}
