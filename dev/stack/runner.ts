@@ -9,7 +9,6 @@ import { getEnvironment, ROOT_DIRECTORY, type Stack } from './stack';
 
 const POLL_INTERVAL_MS = 200;
 const STARTUP_TIMEOUT_MS = 180_000;
-const KILL_TIMEOUT_MS = 15_000;
 
 async function isListening(port: number): Promise<boolean> {
   const socket = connect(port, 'localhost');
@@ -47,7 +46,6 @@ export async function startServices(stack: Stack, services: Service[]) {
       prefixColors: ['auto'],
       padPrefix: true,
       killOthersOn: ['failure', 'success'],
-      killTimeout: KILL_TIMEOUT_MS,
     },
   );
   let hasExited = false;

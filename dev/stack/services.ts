@@ -10,8 +10,6 @@ export interface Service {
 
 const POETRY_RUN = 'poetry --project server run';
 
-export const PREVIEW_CONFIG_PATH = 'dev/preview/vite.config.ts';
-
 /** Returns the server and its stand-ins, which `npm run dev` and the browser tests share. */
 export function getServerServices({ ports, apiHost }: Stack): Service[] {
   return [
@@ -38,7 +36,7 @@ export function getAppServices(ports: Ports): Service[] {
     },
     {
       name: 'preview',
-      command: `vite --config ${PREVIEW_CONFIG_PATH} --port ${ports.preview} --strictPort --logLevel warn`,
+      command: `vite dev/preview --port ${ports.preview} --strictPort --logLevel warn`,
       ports: [ports.preview],
     },
   ];

@@ -7,16 +7,12 @@ import {
   runDatabaseCommand,
 } from '../../dev/stack/python';
 import { checkPortsAreFree, startServices } from '../../dev/stack/runner';
-import {
-  getServerServices,
-  PREVIEW_CONFIG_PATH,
-  type Service,
-} from '../../dev/stack/services';
+import { getServerServices, type Service } from '../../dev/stack/services';
 import { getEnvironment, ROOT_DIRECTORY } from '../../dev/stack/stack';
 import { E2E_STACK as stack } from './stack';
 
 const previewDirectory = path.join(stack.dataDirectory, 'preview');
-const previewOptions = `--config ${PREVIEW_CONFIG_PATH} --outDir "${previewDirectory}" --logLevel error`;
+const previewOptions = `dev/preview --outDir "${previewDirectory}" --logLevel error`;
 
 const PREVIEW_SERVICE: Service = {
   name: 'preview',
