@@ -86,3 +86,8 @@ def register_error_handlers(app: FastAPI) -> None:
         logger.warning("Database unavailable: %s", error.__cause__ or error)
         message = "The server can’t reach its database. Try again in a moment."
         return build_error_response(503, message, headers={"Retry-After": "5"})
+
+    @app.exception_handler(Exception)
+    async def handle_unexpected_error(_: Request, error: Exception) -> JSONResponse:
+        # Starlette re-raises the error afterward, so it is logged with its traceback.
+        return build_error_response(500, "Something went wrong on the server. Try again.")

@@ -46,7 +46,9 @@ def test_serve_names_each_missing_or_invalid_variable():
 @pytest.fixture
 def server_process():
     command = [COMMAND, "serve", "--port", "0"]
-    with subprocess.Popen(command, stdout=subprocess.PIPE, stderr=subprocess.STDOUT, text=True) as process:
+    with subprocess.Popen(
+        command, stdout=subprocess.PIPE, stderr=subprocess.STDOUT, text=True
+    ) as process:
         yield process
         process.terminate()
 

@@ -9,7 +9,7 @@ from sqlalchemy import event, text
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.orm import Session
 
-from tamarack.database import get_database_url, get_engine
+from tamarack.database import get_database_url
 
 AMENITY = {"name": "Showers", "icon": "showers"}
 
@@ -18,7 +18,9 @@ AMENITY = {"name": "Showers", "icon": "showers"}
 def simulate_outage(maintenance_engine):
     """Drops every connection to this process's own database and refuses new ones."""
     name = get_database_url().database
-    terminate = text("SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity WHERE datname = :name")
+    terminate = text(
+        "SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity WHERE datname = :name"
+    )
 
     @contextmanager
     def refuse_connections():

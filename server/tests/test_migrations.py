@@ -23,7 +23,9 @@ def test_migration_makes_phones_fetch_every_collection(client):
 
     migrate_database()
 
-    assert client.get("/content", params={"since": before["revision"]}).json().keys() == before.keys()
+    assert (
+        client.get("/content", params={"since": before["revision"]}).json().keys() == before.keys()
+    )
 
 
 def test_every_migration_can_be_reverted_and_reapplied(client):

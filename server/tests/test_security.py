@@ -11,7 +11,14 @@ from tamarack.settings import get_settings
 ORIGIN = {"Origin": "https://other.example.org"}
 HTML = {"Accept": "text/html"}
 
-ANONYMOUS_OPERATIONS = set()
+ANONYMOUS_OPERATIONS = {
+    "GET /admin/auth/login",
+    "POST /admin/auth/login",
+    "DELETE /admin/auth/login",
+    "POST /admin/auth/password-reset",
+    "POST /admin/auth/password-reset/check",
+    "POST /admin/auth/password-reset/confirm",
+}
 
 
 def test_every_admin_route_refuses_an_anonymous_caller(client):

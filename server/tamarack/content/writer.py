@@ -12,7 +12,7 @@ from tamarack.content.collections import Collection
 from tamarack.content.models import ContentRecord, generate_id
 from tamarack.content.revisions import begin_revision, log_revision
 from tamarack.history.models import HistoryAction
-from tamarack.history.recording import Author, record_history
+from tamarack.history.recording import Author, HistoryRecorder
 from tamarack.map_features.models import MapFeature
 from tamarack.properties.models import Property
 from tamarack.trails.models import Trail
@@ -30,7 +30,7 @@ class ContentWriter:
 
     def __init__(self, session: Session, author: Author, now: datetime) -> None:
         self.session = session
-        self.author = author
+        self.history = HistoryRecorder(author, now)
         self.now = now
         self.changed_collections: set[Collection] = set()
         self.changed_map_property_ids: set[str] = set()
@@ -41,7 +41,7 @@ class ContentWriter:
         record.updated_at = self.now
         self.session.add(record)
         self._track(record)
-        record_history(self.session, self.author, HistoryAction.CREATED, record)
+        self.history.add_entry(HistoryAction.CREATED, record)
         return record
 
     def update(self, record: ContentRecord, **values: Any) -> bool:
@@ -64,13 +64,13 @@ class ContentWriter:
             if name in new_values
         }
         if field_changes:
-            record_history(self.session, self.author, HistoryAction.UPDATED, record, field_changes)
+            self.history.add_entry(HistoryAction.UPDATED, record, field_changes)
         return True
 
     def delete(self, record: ContentRecord) -> None:
         """Delete `record` and everything that belongs to it."""
         field_changes = {name: (value, None) for name, value in record.get_history_values().items()}
-        record_history(self.session, self.author, HistoryAction.DELETED, record, field_changes)
+        self.history.add_entry(HistoryAction.DELETED, record, field_changes)
         self._track(record)
         self.session.delete(record)
         self.changed_collections |= apply_deletion_cascades(self.session, record)
@@ -96,6 +96,7 @@ def write_content(session: Session, author: Author) -> Iterator[ContentWriter]:
     writer = ContentWriter(session, author, revision.time)
     yield writer
     session.flush()
+    writer.history.save_entries(session)
     if writer.changed_map_property_ids:
         refresh_property_maps(session, writer.changed_map_property_ids, revision.time)
     if writer.changed_collections:

@@ -11,6 +11,7 @@ from sqlalchemy import (
     SQLColumnExpression,
     Text,
     and_,
+    case,
     func,
     literal,
     literal_column,
@@ -37,8 +38,13 @@ class RecordPage(Generic[Record]):
 
 
 def normalize_text(text: SQLColumnExpression[str]) -> ColumnElement[str]:
+    """Lowercase `text` and remove its accents and apostrophes."""
     decomposed = func.normalize(text, literal_column("NFD"))
-    return func.lower(func.regexp_replace(decomposed, IGNORED_CHARACTERS_PATTERN, "", "g"))
+    return case(
+        # Most names are ASCII, which needs none of the slow Unicode functions.
+        (func.octet_length(text) == func.length(text), func.lower(func.replace(text, "'", ""))),
+        else_=func.lower(func.regexp_replace(decomposed, IGNORED_CHARACTERS_PATTERN, "", "g")),
+    )
 
 
 def contains_word(column: SQLColumnExpression[str], word: str) -> ColumnElement[bool]:
