@@ -43,6 +43,8 @@ def test_environment(maintenance_engine, tmp_path_factory):
             environment.setenv("TIME_ZONE", "America/New_York")
             environment.setenv("MEDIA_DIRECTORY", str(tmp_path_factory.mktemp("media")))
             environment.setenv("CONSOLE_DIRECTORY", str(tmp_path_factory.mktemp("no_console")))
+            # Tests must never reach a developer's real mail server.
+            environment.delenv("SMTP_HOST", raising=False)
             migrate_database()
             yield
             get_engine().dispose()
