@@ -73,7 +73,7 @@ export function createFakeApi(directory: string): Server {
       const body = readFileSync(path.join(directory, pathname));
       return { status: 200, contentType: 'image/jpeg', body };
     }
-    return createJsonReply({ detail: 'Not Found' }, 404);
+    return createJsonReply({ message: 'Not Found', fieldErrors: {} }, 404);
   }
 
   return createServer((request, response) => {

@@ -22,7 +22,7 @@ interface EventRow {
 // The dates follow `now`, so every event is plausible in every season.
 // prettier-ignore
 const EVENTS: EventRow[] = [
-  { title: 'Campfire under the stars', propertyName: 'Northern Lights Campground', start: [SATURDAY, 0, '19:30'], durationHours: 2, hasRegistration: true, isSpotlight: true, description: 'Gather at the fire for stories and hot cider, then walk out to the field, where volunteers have telescopes trained on the planets. Bring a chair, a warm layer and a red flashlight.' },
+  { title: 'Campfire under the stars', propertyName: 'Balsam Landing Campground', start: [SATURDAY, 0, '19:30'], durationHours: 2, hasRegistration: true, isSpotlight: true, description: 'Gather at the fire for stories and hot cider, then walk out to the field, where volunteers have telescopes trained on the planets. Bring a chair, a warm layer and a red flashlight.' },
   { title: 'Guided gorge walk', propertyName: SHOWCASE.gorge, start: [SATURDAY, 0, '10:00'], durationHours: 2, hasRegistration: true, description: 'A naturalist shows how 380 million years of rock were laid down and cut open. About two miles, with stairs. Meet at the Visitor Center.' },
   { title: 'Waterfall photography workshop', propertyName: SHOWCASE.gorge, start: [SUNDAY, 1, '09:00'], durationHours: 3, hasRegistration: true, description: 'Learn long exposures with a camera or a phone. A few tripods are available to borrow.' },
   { title: 'Junior ranger morning', propertyName: SHOWCASE.gorge, start: [SATURDAY, 3, '09:30'], durationHours: 1.5, description: 'Children from 5 to 12 earn a badge by finding fossils, tracks and three kinds of fern. An adult must come along.' },

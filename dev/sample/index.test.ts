@@ -84,3 +84,17 @@ test('creates the same trails on any date', () => {
     JSON.stringify(content.trails),
   );
 });
+
+test.each(['2027-01-13T16:00:00Z', '2027-07-06T15:00:00Z'])(
+  'starts every event while its property is open, when created on %s',
+  instant => {
+    const { events, properties } = createSampleContent(new Date(instant));
+
+    const eventsWhileClosed = events.filter(({ propertyId, start }) => {
+      const property = properties.find(({ id }) => id === propertyId);
+      return getOpenStatus(property, [], new Date(start)).state !== 'open';
+    });
+
+    expect(eventsWhileClosed.map(({ title }) => title)).toEqual([]);
+  },
+);
