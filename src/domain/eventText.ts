@@ -1,4 +1,9 @@
-import { formatDateRange, formatTime, formatWeekdayDate } from './dateText';
+import {
+  formatDateRange,
+  formatTime,
+  formatWeekday,
+  formatWeekdayDate,
+} from './dateText';
 import type { EventListing } from './events';
 
 function isMultiDay({ start, lastDate }: EventListing): boolean {
@@ -24,9 +29,10 @@ export function formatEventTimes(listing: EventListing): string {
   return `Starts ${startDate} at ${startTime}, ends ${endDate} at ${endTime}`;
 }
 
-/** The short form beside a date badge: "10 AM", or "Jun 19 – 21". */
+/** The short form beside a date tile: "Sat · 10 AM", or "Jun 19 – 21". */
 export function formatEventStart(listing: EventListing): string {
+  const { date, minuteOfDay } = listing.start;
   return isMultiDay(listing)
     ? formatEventDates(listing)
-    : formatTime(listing.start.minuteOfDay);
+    : `${formatWeekday(date, 'short')} · ${formatTime(minuteOfDay)}`;
 }

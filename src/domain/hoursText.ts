@@ -1,7 +1,14 @@
 import { addDays, MINUTES_PER_DAY, type CalendarDate } from './calendar';
 import { formatMonthDay, formatTime, formatWeekday } from './dateText';
 import type { OpenStatus } from './hours';
-import type { Boundary, DaySchedule, Interval } from './schedule';
+import {
+  getDaySchedule,
+  type Boundary,
+  type DaySchedule,
+  type Interval,
+  type ScheduledProperty,
+} from './schedule';
+import { getSunTimes } from './sun';
 
 export const HOURS_NOT_POSTED = 'Hours not posted';
 
@@ -80,5 +87,74 @@ export function summarizeOpenStatus(status: OpenStatus): {
       };
     case 'not_posted':
       return { label: HOURS_NOT_POSTED, detail: null };
+  }
+}
+
+export interface OpenStatusDescription {
+  /** "Open now", "Closed" or "Hours not posted". */
+  label: string;
+  /** Today's hours while open; the next opening while closed. */
+  headline: string | null;
+  /** The reason for a closure, the rest of today's hours, and today's sunset. */
+  notes: string[];
+}
+
+function formatSunset(
+  property: ScheduledProperty,
+  today: CalendarDate,
+): string | null {
+  const sun = getSunTimes(property, today);
+  return sun.kind === 'rises_and_sets'
+    ? `Sunset today ${formatTime(sun.sunset)}`
+    : null;
+}
+
+/** The long form, for Property Detail. */
+export function describeOpenStatus(
+  property: ScheduledProperty,
+  status: OpenStatus,
+): OpenStatusDescription {
+  const schedule = getDaySchedule(property, status.today);
+  const sunset = formatSunset(property, status.today);
+  const createDescription = (
+    label: string,
+    headline: string | null,
+    ...notes: (string | null)[]
+  ) => ({
+    label,
+    headline,
+    notes: notes.flatMap(note => note || []),
+  });
+
+  switch (status.state) {
+    case 'not_posted':
+      return createDescription(HOURS_NOT_POSTED, null, sunset);
+    case 'open': {
+      const { closesAt, today } = status;
+      // Just after midnight, the hours that apply can be yesterday's.
+      const isFromYesterday = schedule.intervals.every(
+        ({ open }) => closesAt && open.minutes > closesAt.minutes,
+      );
+      const hours = isFromYesterday
+        ? formatClosing(closesAt, today)
+        : formatDayHours(schedule);
+      return createDescription(
+        'Open now',
+        hours,
+        schedule.exception?.note ?? null,
+        sunset,
+      );
+    }
+    case 'closed': {
+      const { opensAt, today, note, isClosedByAlert } = status;
+      const hasHoursToday = schedule.intervals.length > 0 && !isClosedByAlert;
+      return createDescription(
+        'Closed',
+        opensAt && formatNextOpening(opensAt, today),
+        note,
+        hasHoursToday ? `Today ${formatDayHours(schedule)}` : null,
+        sunset,
+      );
+    }
   }
 }

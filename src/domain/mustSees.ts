@@ -12,6 +12,13 @@ function calculateRank(id: string, seed: number): number {
   return rank;
 }
 
+export function isMustSeeActive(
+  { activeFrom, activeTo }: MustSee,
+  today: CalendarDate,
+): boolean {
+  return activeFrom <= today && today <= activeTo;
+}
+
 /**
  * Picks five at random among those active on `today`. An equal `seed` gives an
  * equal order, so a background refresh does not move the cards.
@@ -22,9 +29,7 @@ export function pickMustSees(
   seed: number,
 ): MustSee[] {
   return mustSees
-    .filter(
-      ({ activeFrom, activeTo }) => activeFrom <= today && today <= activeTo,
-    )
+    .filter(mustSee => isMustSeeActive(mustSee, today))
     .map(mustSee => ({ mustSee, rank: calculateRank(mustSee.id, seed) }))
     .sort((first, second) => first.rank - second.rank)
     .slice(0, CAROUSEL_SIZE)

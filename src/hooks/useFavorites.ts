@@ -2,12 +2,14 @@ import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useFeedback, useServices, useStores } from '../context/AppContext';
 import { memoizeByIdentity } from '../domain/collections';
+import type { Alert } from '../domain/content';
 import {
   addFavorite,
   MAX_FAVORITE_COUNT,
   removeFavorite,
   type Favorite,
 } from '../domain/favorites';
+import { useActiveAlerts } from './useCatalog';
 import { useRequestPermission } from './usePermission';
 
 export interface FavoriteActions {
@@ -31,6 +33,12 @@ export function useIsFavorite(propertyId: string): boolean {
   return useStore(useStores().favorites.store, state =>
     getPropertyIds(state.value).has(propertyId),
   );
+}
+
+/** Returns the active alerts of the favorite properties, in display order. */
+export function useFavoriteAlerts(): Alert[] {
+  const favoriteIds = useFavoriteIds();
+  return useActiveAlerts().filter(alert => favoriteIds.has(alert.propertyId));
 }
 
 export function useFavoriteActions(): FavoriteActions {

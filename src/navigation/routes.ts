@@ -9,7 +9,7 @@ export interface MapParams {
 
 export type TabParamList = {
   Home: undefined;
-  Explore: { regionId: string } | undefined;
+  Explore: { regionId?: string } | undefined;
   Map: MapParams | undefined;
   Wallet: undefined;
 };

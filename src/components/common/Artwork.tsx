@@ -79,8 +79,8 @@ const styles = StyleSheet.create({
     marginTop: 'auto',
     gap: 2,
     padding: 14,
-    paddingTop: SPACING.xxl * 1.5,
+    paddingTop: SPACING.xxl,
     backgroundImage:
-      'linear-gradient(to bottom, rgba(8, 22, 26, 0) 0px, rgba(8, 22, 26, 0.62) 48px, rgba(8, 22, 26, 0.86) 100%)',
+      'linear-gradient(to bottom, rgba(8, 22, 26, 0) 0px, rgba(8, 22, 26, 0.6) 36px, rgba(8, 22, 26, 0.78) 100%)',
   },
 });

@@ -35,7 +35,7 @@ function compileWorklets(): Plugin {
 const moduleTypes = { '.js': 'jsx' } as const;
 
 export default defineConfig(({ mode }) => ({
-  root: __dirname,
+  root: import.meta.dirname,
   plugins: [react(), compileWorklets()],
   define: {
     __DEV__: JSON.stringify(mode === 'development'),

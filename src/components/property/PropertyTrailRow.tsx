@@ -1,0 +1,21 @@
+import { getClosedIds } from '../../domain/alerts';
+import type { Trail } from '../../domain/content';
+import { useActiveAlerts } from '../../hooks/useCatalog';
+import { useOpenTab } from '../../hooks/useOpenTab';
+import { TrailRow } from './TrailRow';
+
+/** Opens the trail on the Map tab. */
+export function PropertyTrailRow({ trail }: { trail: Trail }) {
+  const { id: trailId, propertyId } = trail;
+  const openTab = useOpenTab();
+  const closedIds = getClosedIds(useActiveAlerts(propertyId));
+  return (
+    <TrailRow
+      trail={trail}
+      isClosed={closedIds.trailIds.has(trailId)}
+      onPress={() =>
+        openTab({ screen: 'Map', params: { propertyId, trailId } })
+      }
+    />
+  );
+}
