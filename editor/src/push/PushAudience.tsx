@@ -1,0 +1,3 @@
+export function PushAudience(_: { propertyIds: string[] }) {
+  return null;
+}

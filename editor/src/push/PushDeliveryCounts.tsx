@@ -1,0 +1,3 @@
+export function PushDeliveryCounts(_: { groupId: string }) {
+  return null;
+}
