@@ -1,0 +1,1 @@
+"""One sender per platform, behind the `Sender` interface."""
