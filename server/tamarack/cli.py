@@ -14,8 +14,10 @@ from tamarack.accounts.commands import commands as accounts_commands
 from tamarack.exports.commands import commands as exports_commands
 from tamarack.imports.commands import commands as imports_commands
 from tamarack.logs import LOG_CONFIG
+from tamarack.mail.settings import get_mail_settings
 from tamarack.migrate import migrate_database
 from tamarack.push.commands import commands as push_commands
+from tamarack.push.settings import get_push_settings
 from tamarack.settings import get_settings
 
 app = typer.Typer(
@@ -44,6 +46,8 @@ def run_server(
     """Serve the API and the console."""
     # Report invalid settings once, before any worker process starts.
     get_settings()
+    get_mail_settings()
+    get_push_settings()
     uvicorn.run(
         "tamarack.app:create_app",
         factory=True,

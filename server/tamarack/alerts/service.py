@@ -53,13 +53,6 @@ def check_target(
         raise FieldError(field, f"Choose a {model.noun} of this property.")
 
 
-def is_push_needed(group: AlertGroup, body: AlertGroupFields) -> bool:
-    """True if saving `body` gives some visitors news. A corrected text does not."""
-    is_escalated = body.severity == Severity.CLOSURE and group.severity != Severity.CLOSURE
-    has_new_properties = not set(body.property_ids) <= set(group.property_ids)
-    return is_escalated or has_new_properties or not group.is_active
-
-
 def save_alert_group(
     writer: ContentWriter, group: AlertGroup, body: AlertGroupFields
 ) -> AlertGroup:
@@ -70,11 +63,13 @@ def save_alert_group(
     if body.expires_at and body.expires_at != group.expires_at and body.expires_at <= writer.now:
         raise FieldError("expiresAt", "Choose a time in the future.")
 
-    needs_push = is_push_needed(group, body)
+    is_escalation = body.severity == Severity.CLOSURE and group.severity != Severity.CLOSURE
+    # True for a new or restarted group too. A corrected text alone is not worth a push.
+    has_new_audience = not group.is_active or not set(body.property_ids) <= set(group.property_ids)
     save_record(writer, group, get_column_values(body))
     group = get_alert_group(session, group.id)
-    if needs_push and group.is_active:
-        enqueue_alert_push(session, group)
+    if group.is_active and (is_escalation or has_new_audience):
+        enqueue_alert_push(session, group, is_escalation=is_escalation)
     return group
 
 

@@ -4,7 +4,10 @@ from concurrent.futures import ThreadPoolExecutor
 from datetime import UTC, datetime, timedelta
 
 import pytest
+from sqlalchemy import func, select
 
+from tamarack.database import open_transaction
+from tamarack.push.models import OutboxEntry
 from tests.editing.kinds import ALERTS, get_field_errors
 from tests.factories import create_alert_group, create_map_feature, create_property, create_trail
 from tests.queries import capture_queries
@@ -161,3 +164,43 @@ def test_search_matches_a_property_name(editor_client):
     create_alert_group()
 
     assert ALERTS.list_labels(editor_client, search="pine") == ["Match"]
+
+
+def count_queued_pushes():
+    with open_transaction() as session:
+        return session.scalar(select(func.count(OutboxEntry.id)))
+
+
+def test_repeated_submit_queues_one_push(editor_client):
+    body = ALERTS.build_body(propertyIds=create_property_ids(2))
+
+    for _ in range(2):
+        editor_client.post(ALERTS.path, json=body)
+
+    assert count_queued_pushes() == 1
+
+
+@pytest.mark.parametrize(
+    ("fields", "expected_count"),
+    [
+        ({"title": "Corrected"}, 1),
+        ({"severity": "info"}, 1),
+        ({"severity": "closure"}, 2),
+        ({"propertyIds": ["added"]}, 2),
+    ],
+)
+def test_edit_queues_a_push_only_for_news(editor_client, fields, expected_count):
+    create_property(id="added")
+    group = ALERTS.create(editor_client, severity="warning")
+
+    ALERTS.put(editor_client, group, **fields).raise_for_status()
+
+    assert count_queued_pushes() == expected_count
+
+
+def test_escalating_an_ended_alert_queues_no_push(editor_client):
+    ended = end_group(editor_client, ALERTS.create(editor_client, severity="warning")).json()
+
+    ALERTS.put(editor_client, ended, severity="closure").raise_for_status()
+
+    assert count_queued_pushes() == 1
