@@ -2,7 +2,12 @@ import { spawnSync, type SpawnSyncOptions } from 'node:child_process';
 import path from 'node:path';
 
 import { SetupError } from './errors';
-import { getEnvironment, ROOT_DIRECTORY, type Stack } from './stack';
+import {
+  getEnvironment,
+  getPushKeyDirectory,
+  ROOT_DIRECTORY,
+  type Stack,
+} from './stack';
 
 const SERVER_DIRECTORY = path.join(ROOT_DIRECTORY, 'server');
 
@@ -38,14 +43,24 @@ export function checkServerPackages(stack: Stack) {
   }
 }
 
-/** Runs a command of database.py, and throws its error output if it fails. */
-export function runDatabaseCommand(stack: Stack, ...args: string[]) {
+/** Runs a Python module of dev/, and throws its error output if it fails. */
+function runModule(stack: Stack, moduleName: string, args: string[]) {
   const { status, stderr } = runPoetry(
     stack,
-    ['python', '-m', 'dev.stack.database', ...args],
+    ['python', '-m', moduleName, ...args],
     { stdio: ['ignore', 'inherit', 'pipe'] },
   );
   if (status !== 0) {
     throw new SetupError(String(stderr).trim());
   }
+}
+
+export function runDatabaseCommand(stack: Stack, ...args: string[]) {
+  runModule(stack, 'dev.stack.database', args);
+}
+
+/** Creates whatever the server's services need and do not have yet. */
+export function prepareServer(stack: Stack) {
+  runDatabaseCommand(stack, 'setup', '--sample');
+  runModule(stack, 'dev.push.keys', [getPushKeyDirectory(stack)]);
 }

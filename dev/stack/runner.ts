@@ -5,7 +5,7 @@ import { concurrently } from 'concurrently';
 
 import { SetupError } from './errors';
 import type { Service } from './services';
-import { getEnvironment, ROOT_DIRECTORY, type Stack } from './stack';
+import { ROOT_DIRECTORY } from './stack';
 
 const POLL_INTERVAL_MS = 200;
 const STARTUP_TIMEOUT_MS = 180_000;
@@ -36,8 +36,10 @@ export async function checkPortsAreFree(services: Service[]) {
 }
 
 /** Starts `services` and waits until all are ready. When one exits, the others are stopped. */
-export async function startServices(stack: Stack, services: Service[]) {
-  const env = getEnvironment(stack);
+export async function startServices(
+  services: Service[],
+  env: Record<string, string>,
+) {
   const { commands, result } = concurrently(
     services.map(({ name, command }) => ({ name, command, env })),
     {

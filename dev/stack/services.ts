@@ -1,4 +1,4 @@
-import type { Ports, Stack } from './stack';
+import { getPushKeyDirectory, type Ports, type Stack } from './stack';
 
 /** A long-running process, started in the repository's root. */
 export interface Service {
@@ -11,12 +11,19 @@ export interface Service {
 const POETRY_RUN = 'poetry --project server run';
 
 /** Returns the server and its stand-ins, which `npm run dev` and the browser tests share. */
-export function getServerServices({ ports, apiHost }: Stack): Service[] {
+export function getServerServices(stack: Stack): Service[] {
+  const { ports, apiHost } = stack;
   return [
     {
       name: 'api',
       command: `${POETRY_RUN} tamarack serve --host ${apiHost} --port ${ports.api}`,
       ports: [ports.api],
+    },
+    { name: 'worker', command: `${POETRY_RUN} tamarack worker`, ports: [] },
+    {
+      name: 'push',
+      command: `${POETRY_RUN} python -m dev.push.main --port ${ports.push} --key-directory "${getPushKeyDirectory(stack)}"`,
+      ports: [ports.push],
     },
     {
       name: 'mail',

@@ -9,6 +9,7 @@ export const DEVELOPMENT_PORTS = {
   metro: 8081,
   smtp: 1025,
   inbox: 1080,
+  push: 8002,
 };
 
 export type Ports = typeof DEVELOPMENT_PORTS;
@@ -46,8 +47,18 @@ export function getLocalUrl(port: number): string {
   return `http://localhost:${port}`;
 }
 
+export function getPushGatewayUrl({ ports }: Stack): string {
+  return `http://127.0.0.1:${ports.push}`;
+}
+
+export function getPushKeyDirectory({ dataDirectory }: Stack): string {
+  return path.join(dataDirectory, 'push');
+}
+
 /** Returns the environment variables that every process of `stack` receives. */
-export function getEnvironment(stack: Stack): Record<string, string> {
+export function getEnvironment(stack: Stack) {
+  const pushGatewayUrl = getPushGatewayUrl(stack);
+  const pushKeyDirectory = getPushKeyDirectory(stack);
   return {
     DATABASE_URL: stack.databaseUrl,
     SECRET_KEY: 'development-only-secret-key-0123456789',
@@ -60,7 +71,15 @@ export function getEnvironment(stack: Stack): Record<string, string> {
     SMTP_PORT: String(stack.ports.smtp),
     SMTP_SECURITY: 'none',
     MAIL_FROM: 'Tamarack <tamarack@example.org>',
+    APNS_URL: pushGatewayUrl,
+    APNS_KEY_FILE: path.join(pushKeyDirectory, 'apns.p8'),
+    APNS_KEY_ID: 'DEVKEY0001',
+    APNS_TEAM_ID: 'DEVTEAM001',
+    VAPID_KEY_FILE: path.join(pushKeyDirectory, 'vapid.pem'),
+    VAPID_SUBJECT: 'mailto:dev@example.org',
+    WEB_PUSH_ALLOWED_ORIGINS: pushGatewayUrl,
     PYTHONUNBUFFERED: '1',
     VITE_API_BASE_URL: getLocalUrl(stack.ports.api),
+    VITE_PUSH_GATEWAY_URL: pushGatewayUrl,
   };
 }

@@ -4,6 +4,7 @@ import { concurrently } from 'concurrently';
 
 import {
   checkServerPackages,
+  prepareServer,
   runDatabaseCommand,
 } from '../../dev/stack/python';
 import { checkPortsAreFree, startServices } from '../../dev/stack/runner';
@@ -11,6 +12,7 @@ import { getServerServices, type Service } from '../../dev/stack/services';
 import { getEnvironment, ROOT_DIRECTORY } from '../../dev/stack/stack';
 import { E2E_STACK as stack } from './stack';
 
+const env = getEnvironment(stack);
 const previewDirectory = path.join(stack.dataDirectory, 'preview');
 const previewOptions = `dev/preview --outDir "${previewDirectory}" --logLevel error`;
 
@@ -26,7 +28,6 @@ function isIncluded({ name }: { name: string }): boolean {
 }
 
 async function buildBundles() {
-  const env = getEnvironment(stack);
   const builds = [
     { name: 'preview', command: `vite build ${previewOptions}`, env },
     {
@@ -58,8 +59,8 @@ export default async function startStack() {
   // A run that failed to start, or was killed, leaves its data behind.
   removeStackData();
   await buildBundles();
-  runDatabaseCommand(stack, 'setup', '--sample');
-  const { stopServices } = await startServices(stack, services);
+  prepareServer(stack);
+  const { stopServices } = await startServices(services, env);
 
   return async function stopStack() {
     await stopServices();

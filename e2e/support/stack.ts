@@ -4,6 +4,7 @@ import path from 'node:path';
 import {
   DEVELOPMENT_PORTS,
   getLocalUrl,
+  getPushGatewayUrl,
   getSiblingDatabaseUrl,
   type Ports,
   type Stack,
@@ -36,5 +37,6 @@ export const PREVIEW_URL = getLocalUrl(ports.preview);
 /** The phone alone. */
 export const PHONE_URL = `${PREVIEW_URL}/phone.html`;
 export const CONSOLE_URL = E2E_STACK.consoleUrl;
+export const PUSH_GATEWAY_URL = getPushGatewayUrl(E2E_STACK);
 /** Lists the mail that the server sent. */
 export const INBOX_URL = getLocalUrl(ports.inbox);

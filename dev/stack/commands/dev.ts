@@ -2,14 +2,18 @@
 import testLogins from '../../accounts/logins.json';
 import { getAppAddresses, printSummary, type SummaryRow } from '../addresses';
 import { runScript } from '../errors';
-import { checkServerPackages, runDatabaseCommand } from '../python';
+import { checkServerPackages, prepareServer } from '../python';
 import { checkPortsAreFree, startServices } from '../runner';
 import {
   getAppServices,
   getConsoleService,
   getServerServices,
 } from '../services';
-import { DEVELOPMENT_STACK as stack, getLocalUrl } from '../stack';
+import {
+  DEVELOPMENT_STACK as stack,
+  getEnvironment,
+  getLocalUrl,
+} from '../stack';
 
 runScript(async () => {
   const { ports } = stack;
@@ -20,9 +24,9 @@ runScript(async () => {
   ];
   await checkPortsAreFree(services);
   checkServerPackages(stack);
-  runDatabaseCommand(stack, 'setup', '--sample');
+  prepareServer(stack);
 
-  const { cleanExit } = await startServices(stack, services);
+  const { cleanExit } = await startServices(services, getEnvironment(stack));
   printSummary([
     ...getAppAddresses(ports),
     ['Staff console', stack.consoleUrl],

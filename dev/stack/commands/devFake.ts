@@ -3,14 +3,15 @@ import { getAppAddresses, printSummary } from '../addresses';
 import { runScript } from '../errors';
 import { checkPortsAreFree, startServices } from '../runner';
 import { getAppServices, getFakeApiService } from '../services';
-import { DEVELOPMENT_STACK as stack } from '../stack';
+import { DEVELOPMENT_PORTS as ports, getLocalUrl } from '../stack';
 
 runScript(async () => {
-  const { ports } = stack;
   const services = [getFakeApiService(ports), ...getAppServices(ports)];
   await checkPortsAreFree(services);
 
-  const { cleanExit } = await startServices(stack, services);
+  const { cleanExit } = await startServices(services, {
+    VITE_API_BASE_URL: getLocalUrl(ports.api),
+  });
   printSummary(getAppAddresses(ports));
   process.exitCode = (await cleanExit) ? 0 : 1;
 });
