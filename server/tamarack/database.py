@@ -9,9 +9,22 @@ from typing import Annotated, Any, ClassVar
 
 import orjson
 from fastapi import Depends, Request
-from sqlalchemy import URL, DateTime, Double, Engine, Enum, MetaData, Text, create_engine, make_url
+from sqlalchemy import (
+    URL,
+    DateTime,
+    Double,
+    Engine,
+    Enum,
+    MetaData,
+    Text,
+    create_engine,
+    event,
+    make_url,
+)
+from sqlalchemy.engine.interfaces import DBAPIConnection
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, Session
+from sqlalchemy.pool import ConnectionPoolEntry
 
 from tamarack.settings import DatabaseSettings
 
@@ -20,7 +33,8 @@ POOL_SIZE = 15
 MAX_REQUEST_SESSIONS = 10
 ASYNC_POOL_SIZE = 5
 
-CONNECT_ARGUMENTS: dict[str, Any] = {"connect_timeout": 5}
+# `tcp_user_timeout`, in milliseconds, fails a query to a host that has stopped answering.
+CONNECT_ARGUMENTS: dict[str, Any] = {"connect_timeout": 5, "tcp_user_timeout": 30_000}
 
 
 class Base(DeclarativeBase):
@@ -39,6 +53,17 @@ class Base(DeclarativeBase):
         datetime: DateTime(timezone=True),
         StrEnum: Enum(StrEnum, values_callable=lambda members: [item.value for item in members]),
     }
+
+
+@event.listens_for(Engine, "connect")
+def set_utc_time_zone(connection: DBAPIConnection, _: ConnectionPoolEntry) -> None:
+    """Read instants in UTC, whatever the database's zone.
+
+    In a zone with daylight saving time, Python adds to and compares instants of the repeated
+    hour by their wall-clock time, which would break the order of revisions.
+    """
+    connection.cursor().execute("SET TIME ZONE 'UTC'")
+    connection.commit()
 
 
 def get_database_url() -> URL:

@@ -2,9 +2,10 @@
 
 from typing import Literal
 
-from fastapi import APIRouter
-from sqlalchemy import select
+from fastapi import APIRouter, HTTPException
+from sqlalchemy.exc import ProgrammingError
 
+from tamarack.content.revisions import SELECT_LATEST
 from tamarack.database import AsyncReadEngine
 from tamarack.schemas import ApiModel
 
@@ -23,7 +24,10 @@ async def get_health() -> Health:
 
 @router.get("/ready")
 async def get_readiness(engine: AsyncReadEngine) -> Health:
-    """Answers 503 while the database is unreachable."""
-    async with engine.connect() as connection:
-        await connection.execute(select(1))
+    """Answers 503 while the database is unreachable or has no tables."""
+    try:
+        async with engine.connect() as connection:
+            await connection.execute(SELECT_LATEST)
+    except ProgrammingError as error:
+        raise HTTPException(503, "The database has no tables. Run `tamarack migrate`.") from error
     return Health(status="ok")

@@ -36,6 +36,8 @@ def test_environment(maintenance_engine, tmp_path_factory):
     with maintenance_engine.connect() as connection:
         connection.execute(text(f"CREATE DATABASE {name}"))
         connection.execute(text(f"ALTER DATABASE {name} SET synchronous_commit = off"))
+        # The server must not depend on the database being set to UTC.
+        connection.execute(text(f"ALTER DATABASE {name} SET timezone = 'America/Chicago'"))
     try:
         with pytest.MonkeyPatch.context() as environment:
             environment.setenv("DATABASE_URL", url.render_as_string(hide_password=False))

@@ -1,3 +1,4 @@
+import pytest
 from alembic import command
 
 from tamarack.database import get_engine
@@ -28,11 +29,22 @@ def test_migration_makes_phones_fetch_every_collection(client):
     )
 
 
-def test_every_migration_can_be_reverted_and_reapplied(client):
+@pytest.fixture
+def unmigrated_database():
     command.downgrade(get_alembic_config(), "base")
-
-    migrate_database()
-
     # Pooled connections hold prepared statements for the dropped types.
     get_engine().dispose()
+    yield
+    migrate_database()
+
+
+@pytest.mark.usefixtures("unmigrated_database")
+def test_server_is_not_ready_before_the_first_migration(client):
+    assert client.get("/ready").status_code == 503
+
+
+@pytest.mark.usefixtures("unmigrated_database")
+def test_reverted_migrations_can_be_reapplied(client):
+    migrate_database()
+
     assert client.get("/content").status_code == 200

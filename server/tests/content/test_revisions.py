@@ -131,6 +131,16 @@ def test_revisions_increase_when_the_clock_goes_backward(client, time_machine):
     assert Phone(client).content["revision"] == "2150-01-01T00:00:00.001Z"
 
 
+def test_revisions_increase_in_the_repeated_hour_of_daylight_saving_time(client, time_machine):
+    # The second 01:30 in Chicago, the test database's zone.
+    time_machine.move_to(datetime(2150, 11, 1, 7, 30, tzinfo=UTC), tick=False)
+    create_amenity()
+
+    create_amenity()
+
+    assert Phone(client).content["revision"] == "2150-11-01T07:30:00.001Z"
+
+
 def dump_database():
     with get_engine().connect() as connection:
         return {
