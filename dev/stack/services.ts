@@ -8,7 +8,10 @@ export interface Service {
   ports: number[];
 }
 
-const POETRY_RUN = 'poetry --project server run';
+// `poetry -C server install` gives scripts such as `tamarack` a relative interpreter path, so
+// they run only in server/. Modules of dev/ are imported from the repository's root.
+const TAMARACK = 'poetry --directory server run tamarack';
+const PYTHON_MODULE = 'poetry --project server run python -m';
 
 /** Returns the server and its stand-ins, which `npm run dev` and the browser tests share. */
 export function getServerServices(stack: Stack): Service[] {
@@ -16,18 +19,18 @@ export function getServerServices(stack: Stack): Service[] {
   return [
     {
       name: 'api',
-      command: `${POETRY_RUN} tamarack serve --host ${apiHost} --port ${ports.api}`,
+      command: `${TAMARACK} serve --host ${apiHost} --port ${ports.api}`,
       ports: [ports.api],
     },
-    { name: 'worker', command: `${POETRY_RUN} tamarack worker`, ports: [] },
+    { name: 'worker', command: `${TAMARACK} worker`, ports: [] },
     {
       name: 'push',
-      command: `${POETRY_RUN} python -m dev.push.main --port ${ports.push} --key-directory "${getPushKeyDirectory(stack)}"`,
+      command: `${PYTHON_MODULE} dev.push.main --port ${ports.push} --key-directory "${getPushKeyDirectory(stack)}"`,
       ports: [ports.push],
     },
     {
       name: 'mail',
-      command: `${POETRY_RUN} python -m dev.mail.server --smtp-port ${ports.smtp} --inbox-port ${ports.inbox}`,
+      command: `${PYTHON_MODULE} dev.mail.server --smtp-port ${ports.smtp} --inbox-port ${ports.inbox}`,
       ports: [ports.smtp, ports.inbox],
     },
   ];
