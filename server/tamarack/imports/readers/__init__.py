@@ -1,0 +1,1 @@
+"""Each reader turns one file format into `Layer`s of rows."""
