@@ -1,6 +1,7 @@
 """Serves the fake gateways: `python -m dev.push.main --port PORT --key-directory DIRECTORY`."""
 
 import asyncio
+import signal
 from pathlib import Path
 from typing import Annotated, cast
 
@@ -28,11 +29,12 @@ def serve_gateway(
         bind=f"127.0.0.1:{port}",
         backlog=1024,
         loglevel="WARNING",
-        graceful_timeout=0,
         keep_alive_timeout=600,
         keep_alive_max_requests=10**9,
     )
-    asyncio.run(serve(cast(Framework, app), config))
+    # There is no state to save, so a signal ends the process without waiting for connections.
+    signal.signal(signal.SIGINT, signal.SIG_DFL)
+    asyncio.run(serve(cast(Framework, app), config, shutdown_trigger=asyncio.Event().wait))
 
 
 if __name__ == "__main__":

@@ -30,7 +30,7 @@ def get_latest_generation(session: Session, group_id: str) -> int | None:
     )
 
 
-def enqueue_alert_push(session: Session, group: AlertGroup, *, is_escalation: bool = False) -> None:
+def enqueue_alert_push(session: Session, group: AlertGroup, *, is_escalation: bool) -> None:
     """Queue a push for `group` in the caller's transaction, which holds the content lock.
 
     Devices that were already notified of `group` are skipped, unless `is_escalation` is true.

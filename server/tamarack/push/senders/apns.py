@@ -48,7 +48,7 @@ def parse_error_body(response: httpx.Response) -> ErrorBody:
 class ApnsSender:
     def __init__(self, settings: PushSettings, key: ec.EllipticCurvePrivateKey) -> None:
         self.settings = settings
-        self.key = key
+        self.signing_key = jwt.Key.load(key, "ES256")
         self.authorization = ""
         self.renew_at: datetime | None = None
         self.client = httpx.AsyncClient(
@@ -68,7 +68,7 @@ class ApnsSender:
         if self.renew_at is None or now >= self.renew_at:
             provider_token = jwt.encode(
                 {"iss": self.settings.apns_team_id, "iat": now},
-                self.key,
+                self.signing_key,
                 algorithm="ES256",
                 headers={"kid": self.settings.apns_key_id},
             )

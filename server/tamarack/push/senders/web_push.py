@@ -43,7 +43,8 @@ def encrypt_payload(subscription: WebPushSubscription, payload: bytes) -> bytes:
 class WebPushSender:
     def __init__(self, settings: PushSettings, key: ec.EllipticCurvePrivateKey) -> None:
         self.settings = settings
-        self.key = key
+        self.signing_key = jwt.Key.load(key, "ES256")
+        self.public_key = format_public_key(key)
         # By origin: the Authorization header and the time to renew it.
         self.authorizations: dict[str, tuple[str, datetime]] = {}
         self.session = aiohttp.ClientSession(
@@ -58,8 +59,8 @@ class WebPushSender:
         if now >= renew_at:
             expires_at = now + VAPID_TOKEN_LIFETIME
             claims = {"aud": origin, "sub": self.settings.vapid_subject, "exp": expires_at}
-            vapid_token = jwt.encode(claims, self.key, algorithm="ES256")
-            authorization = f"vapid t={vapid_token}, k={format_public_key(self.key)}"
+            vapid_token = jwt.encode(claims, self.signing_key, algorithm="ES256")
+            authorization = f"vapid t={vapid_token}, k={self.public_key}"
             self.authorizations[origin] = (authorization, now + VAPID_TOKEN_LIFETIME / 2)
         return authorization
 
