@@ -12,12 +12,13 @@ from websockets.sync.client import connect
 
 from tamarack.database import get_database_url
 
-COMMAND = str(Path(sys.executable).with_name("tamarack"))
+# Poetry may give the script a relative shebang, so the interpreter is explicit.
+COMMAND = [sys.executable, Path(sys.executable).with_name("tamarack")]
 
 
 def run_command(*arguments, **variables):
     return subprocess.run(
-        [COMMAND, *arguments], env=os.environ | variables, capture_output=True, text=True
+        [*COMMAND, *arguments], env=os.environ | variables, capture_output=True, text=True
     )
 
 
@@ -45,7 +46,7 @@ def test_serve_names_each_missing_or_invalid_variable():
 
 @pytest.fixture
 def server_process():
-    command = [COMMAND, "serve", "--port", "0"]
+    command = [*COMMAND, "serve", "--port", "0"]
     with subprocess.Popen(
         command, stdout=subprocess.PIPE, stderr=subprocess.STDOUT, text=True
     ) as process:
