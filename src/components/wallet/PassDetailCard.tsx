@@ -1,0 +1,78 @@
+import { StyleSheet, View } from 'react-native';
+import {
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
+import { formatFullDate } from '../../domain/dateText';
+import { getPassTitle, isPassExpired, type Pass } from '../../domain/passes';
+import { useToday } from '../../hooks/useDevice';
+import { RADII, SPACING } from '../../styles/tokens';
+import { AppText } from '../common/AppText';
+import { ArtworkCaption } from '../common/Artwork';
+import { Badge } from '../common/Badge';
+import { Card, Divider } from '../common/Card';
+import { PassArtwork } from './PassArtwork';
+import { PassBarcode } from './PassBarcode';
+
+/** The screen's margins and the card's borders. */
+const HORIZONTAL_INSET = 2 * (SPACING.lg + 1);
+/** A short screen gets less artwork, so the barcode needs no scrolling. */
+const ARTWORK_HEIGHT_RATIO = 0.2;
+
+export function PassDetailCard({ pass }: { pass: Pass }) {
+  const { width, height } = useSafeAreaFrame();
+  const { left, right } = useSafeAreaInsets();
+  const isExpired = isPassExpired(pass, useToday());
+  return (
+    <Card style={styles.card}>
+      <PassArtwork
+        pass={pass}
+        isExpired={isExpired}
+        style={{ minHeight: Math.round(height * ARTWORK_HEIGHT_RATIO) }}
+      >
+        <ArtworkCaption>
+          <AppText variant="label" color="onImage" maxFontSizeMultiplier={1.4}>
+            Annual Pass
+          </AppText>
+          <AppText
+            role="heading"
+            variant="title"
+            color="onImage"
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.4}
+          >
+            {getPassTitle(pass)}
+          </AppText>
+        </ArtworkCaption>
+      </PassArtwork>
+      <PassBarcode
+        pass={pass}
+        availableWidth={width - left - right - HORIZONTAL_INSET}
+      />
+      <Divider />
+      <View style={styles.footer}>
+        <View accessible style={styles.expiry}>
+          <AppText variant="caption" color="textMuted">
+            {isExpired ? 'Was valid through' : 'Valid through'}
+          </AppText>
+          <AppText variant="figure">
+            {formatFullDate(pass.expiry, 'long')}
+          </AppText>
+        </View>
+        {isExpired && <Badge label="Expired" tone="closure" />}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { borderRadius: RADII.hero },
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    gap: SPACING.sm,
+    padding: SPACING.lg,
+  },
+  expiry: { flexShrink: 1, gap: 2 },
+});
