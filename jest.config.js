@@ -6,6 +6,7 @@ const TRANSFORMED_PACKAGES = [
   'cheap-ruler',
   'flatbush',
   'flatqueue',
+  'jsbarcode',
   'kdbush',
   'lucide-react-native',
   'plist',

@@ -1,3 +1,5 @@
+import { Dimensions } from 'react-native';
+
 const SCALED_PROPERTIES = ['font-size', 'line-height'];
 
 /**
@@ -8,6 +10,7 @@ export function applyTextScale(scale: number): void {
   if (scale === 1) {
     return;
   }
+  Dimensions.get('window').fontScale = scale;
   const scaledRules = new WeakSet<CSSRule>();
 
   function scaleRule(rule: CSSRule) {

@@ -3,7 +3,7 @@ import type { Catalog, PropertyMap } from '../domain/content';
 import { contentSchema, propertyMapSchema } from './validation';
 
 /** A slow response may take longer, as long as bytes keep arriving. */
-export const INACTIVITY_TIMEOUT_MS = 15_000;
+const INACTIVITY_TIMEOUT_MS = 15_000;
 
 /** Holds only the collections that changed after the requested revision. */
 export type CatalogChanges = Partial<Catalog> & { revision: string };

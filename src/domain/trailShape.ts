@@ -28,7 +28,7 @@ export function buildTrailShapePath(
   const formatPoint = ({ x, y }: { x: number; y: number }) => {
     const left = width / 2 + (x - (minX + maxX) / 2) / degreesPerPx;
     const top = height / 2 + (y - (minY + maxY) / 2) / degreesPerPx;
-    return `${left.toFixed(1)} ${top.toFixed(1)}`;
+    return [left, top].map(px => Math.max(0, px).toFixed(1)).join(' ');
   };
   return lines
     .map(line => simplify(line, TOLERANCE_PX * degreesPerPx))

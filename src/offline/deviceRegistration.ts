@@ -54,7 +54,8 @@ export function createRegistrationSync({
     }
     if (token !== previousToken) {
       if (previousToken) {
-        await sendState(previousToken, []);
+        // If this fails, the server removes the token when the gateway rejects it.
+        await sendState(previousToken, []).catch(() => undefined);
       }
       await registeredToken.updateValue(() => token);
     }

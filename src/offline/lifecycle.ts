@@ -4,7 +4,8 @@ import type { Unsubscribe } from '../services/types';
 import { watchRevisions } from './revisionListener';
 import type { Stores } from './stores';
 
-export const REFRESH_INTERVAL_MS = 6 * 60 * MS_PER_MINUTE;
+const REFRESH_INTERVAL_MS = 6 * 60 * MS_PER_MINUTE;
+const RETRY_INTERVAL_MS = MS_PER_MINUTE;
 
 function combineSubscriptions(subscriptions: Unsubscribe[]): Unsubscribe {
   return () => subscriptions.forEach(unsubscribe => unsubscribe());
@@ -35,6 +36,19 @@ function startPeriodicRefresh({ catalog }: Stores): Unsubscribe {
   return () => clearInterval(timer);
 }
 
+/** A weak signal can fail a refresh, and return with no connection event. */
+function startRefreshRetry({ catalog, device }: Stores): Unsubscribe {
+  const timer = setInterval(() => {
+    if (
+      catalog.store.getState().hasRefreshFailed &&
+      device.getState().isConnected
+    ) {
+      catalog.refreshCatalog();
+    }
+  }, RETRY_INTERVAL_MS);
+  return () => clearInterval(timer);
+}
+
 function startRevisionRefresh(
   { network, config }: Services,
   { catalog }: Stores,
@@ -60,6 +74,7 @@ function startForegroundWork(services: Services, stores: Stores): Unsubscribe {
   return combineSubscriptions([
     startMinuteClock(services, stores),
     startPeriodicRefresh(stores),
+    startRefreshRetry(stores),
     device.subscribe((state, previous) => {
       if (state.isConnected && !previous.isConnected) {
         catalog.refreshCatalog();

@@ -29,7 +29,7 @@ export interface StoredValue<Value> {
  * succeeds, and a record that cannot be read is never overwritten.
  */
 export function createStoredValue<Value>(
-  records: RecordStorage,
+  records: Pick<RecordStorage, 'readRecords' | 'writeRecords'>,
   { key, version, schema, defaultValue }: ValueFormat<Value>,
 ): StoredValue<Value> {
   const store = createStore<StoredValueState<Value>>(() => ({

@@ -18,9 +18,12 @@ const TILE_HEIGHT = 188;
 
 const SKELETON = (
   <Skeleton>
-    <SkeletonBlock height={TILE_HEIGHT} />
-    <SkeletonBlock height={TILE_HEIGHT} />
-    <SkeletonBlock height={TILE_HEIGHT} />
+    <SkeletonBlock height={20} width="70%" />
+    <ArtworkGrid>
+      {Array.from({ length: 6 }, (_, index) => (
+        <SkeletonBlock key={index} height={TILE_HEIGHT} width="47.5%" />
+      ))}
+    </ArtworkGrid>
   </Skeleton>
 );
 

@@ -57,7 +57,7 @@ export async function restartApp(phone: FakePhone): Promise<void> {
 }
 
 export async function pressControl(
-  role: 'button' | 'tab' | 'checkbox' | 'radio',
+  role: 'button' | 'link' | 'tab' | 'checkbox' | 'radio',
   name: string | RegExp,
 ): Promise<void> {
   fireEvent.press(screen.getByRole(role, { name }));
@@ -66,4 +66,23 @@ export async function pressControl(
 
 export function pressButton(name: string | RegExp): Promise<void> {
   return pressControl('button', name);
+}
+
+/** Adds the property to the favorites from its own screen, and returns Home. */
+export async function addFavorite(
+  phone: FakePhone,
+  propertyId: string,
+): Promise<void> {
+  await simulateChange(() =>
+    phone.links.emitUrl(`tamarack://places/${propertyId}`),
+  );
+  await pressButton(/^Add .* to favorites$/);
+  await pressButton('Back');
+}
+
+/** Returns the names of the listed properties, from top to bottom. */
+export function getListedNames(): string[] {
+  return screen
+    .queryAllByTestId('property-name')
+    .map(element => element.props.children);
 }

@@ -37,7 +37,7 @@ export function MissingRecord({ noun }: { noun: 'place' | 'event' }) {
           ) : (
             <EmptyState
               illustration={ILLUSTRATIONS.ridgeGolden}
-              title="No longer listed"
+              title={`Can't find this ${noun}`}
               message={`This ${noun} is no longer listed.`}
               actionLabel="Go back"
               onAction={navigation.goBack}

@@ -1,11 +1,10 @@
 import type { PropsWithChildren } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { RADII, SPACING } from '../../styles/tokens';
 import { AppText } from './AppText';
 import { Artwork, ArtworkCaption, type ArtworkProps } from './Artwork';
 import { Touchable } from './Touchable';
-
-const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
 
 export function ArtworkGrid({ children }: PropsWithChildren) {
   return <View style={styles.grid}>{children}</View>;
@@ -31,8 +30,7 @@ export function ArtworkTile({
   onPress,
   ...artwork
 }: ArtworkTileProps) {
-  const isFullWidth =
-    useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE;
+  const isFullWidth = useIsLargeText();
   return (
     <Touchable
       role={role}

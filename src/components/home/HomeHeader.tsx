@@ -14,7 +14,8 @@ const MIN_WIDTH_WITH_LOGO = 350;
 export function HomeHeader() {
   const navigation = useNavigation();
   const alertCount = useFavoriteAlerts().length;
-  const hasSpaceForLogo = useWindowDimensions().width >= MIN_WIDTH_WITH_LOGO;
+  const { width, fontScale } = useWindowDimensions();
+  const hasSpaceForLogo = width >= MIN_WIDTH_WITH_LOGO * fontScale;
   return (
     <View style={headerStyles.header}>
       <View style={styles.brand}>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Property } from '../../domain/content';
 import { joinDetails, PROPERTY_TYPE_LABELS } from '../../domain/labels';
 import { useRegionName } from '../../hooks/useCatalog';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { MIN_TOUCH_SIZE, SPACING } from '../../styles/tokens';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
@@ -30,6 +31,7 @@ export const PropertyCard = memo(function PropertyCardContent({
 }: PropertyCardProps) {
   const navigation = useNavigation();
   const regionName = useRegionName(property.regionId);
+  const isLargeText = useIsLargeText();
   return (
     <Card>
       <Touchable
@@ -38,11 +40,13 @@ export const PropertyCard = memo(function PropertyCardContent({
         }
         style={styles.content}
       >
-        <PropertyThumbnail
-          property={property}
-          size={PROPERTY_CARD_IMAGE_SIZE}
-        />
-        <View style={styles.texts}>
+        {!isLargeText && (
+          <PropertyThumbnail
+            property={property}
+            size={PROPERTY_CARD_IMAGE_SIZE}
+          />
+        )}
+        <View style={[styles.texts, isLargeText && styles.textsAlone]}>
           <AppText
             testID="property-name"
             variant="subheading"
@@ -73,6 +77,7 @@ const styles = StyleSheet.create({
     padding: SPACING.sm,
   },
   texts: { flex: 1, gap: 3 },
+  textsAlone: { padding: SPACING.sm },
   name: { marginRight: MIN_TOUCH_SIZE - SPACING.sm },
   action: { position: 'absolute', top: SPACING.xs, right: SPACING.xs },
 });
