@@ -8,10 +8,11 @@ const LICENSE_FILE_NAME = /^(mit-)?licen[cs]e/i;
 
 /** Production dependencies that run only at build time or only under Node. */
 const UNSHIPPED_PACKAGES = [
-  /^@(babel|expo|types)\//,
+  /^@(babel|expo|jridgewell|types)\//,
   /^@react-native\/(codegen|community-cli-plugin|gradle-plugin)$/,
   /^(hermes-compiler|react-devtools-core|type-fest|yargs|pngjs)$/,
-  /^(follow-redirects|form-data|https-proxy-agent)$/,
+  /^(convert-source-map|flow-parser|metro-source-map|tinyglobby)$/,
+  /^(follow-redirects|form-data|https-proxy-agent|ws)$/,
 ];
 
 /** Its dependencies all belong to its command-line asset generator. */

@@ -58,7 +58,11 @@ export function PrivacyScreen() {
   return (
     <Screen>
       <ScreenHeader title="Privacy" />
-      <ScrollView contentContainerStyle={[screenStyles.content, bottomPadding]}>
+      {/* With no control inside, a hardware keyboard needs the focus here. */}
+      <ScrollView
+        tabIndex={0}
+        contentContainerStyle={[screenStyles.content, bottomPadding]}
+      >
         <AppText>
           Tamarack has no accounts and no ads, and we don't track what you do.
         </AppText>

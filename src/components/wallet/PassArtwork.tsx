@@ -26,5 +26,9 @@ export function PassArtwork({
 }
 
 const styles = StyleSheet.create({
-  fade: { backgroundColor: 'rgba(92, 90, 88, 0.72)' },
+  // Where blend modes are missing (Android 9 and older) it is a plain tint.
+  fade: {
+    backgroundColor: 'rgba(92, 92, 92, 0.85)',
+    mixBlendMode: 'saturation',
+  },
 });
