@@ -1,0 +1,79 @@
+import { useCallback } from 'react';
+import type { Property, Segment, Trail } from '../../domain/content';
+import { calculateTrailLengthM, formatDistance } from '../../domain/distance';
+import { formatDifficulty } from '../../domain/labels';
+import type { IndexedMap } from '../../domain/map/indexedMap';
+import { formatSegmentProgress } from '../../domain/map/mapText';
+import {
+  getSegmentProgress,
+  locateOnTrail,
+} from '../../domain/map/trailPosition';
+import { useMapActions } from '../../hooks/map/mapStore';
+import { useVisitor } from '../../hooks/map/useVisitor';
+import { useSetting } from '../../hooks/useSettings';
+import { FactRow } from './FactRow';
+import { AccessibilityLine } from './IconLine';
+import { MapSheet } from './MapSheet';
+import { SegmentRow } from './SegmentRow';
+import { SelectionAlerts } from './SelectionAlerts';
+import { TrailProgress } from './TrailProgress';
+
+export interface TrailSheetProps {
+  property: Property;
+  trail: Trail;
+  highlightedSegment?: Segment;
+  maps: readonly IndexedMap[];
+}
+
+export function TrailSheet({
+  property,
+  trail,
+  highlightedSegment,
+  maps,
+}: TrailSheetProps) {
+  const units = useSetting('units');
+  const visitor = useVisitor();
+  const { showTrail } = useMapActions();
+  const highlightSegment = useCallback(
+    (segmentId: string | undefined) => showTrail(trail, segmentId),
+    [showTrail, trail],
+  );
+  const trailPoint =
+    visitor && !visitor.isStale ? locateOnTrail(maps, trail, visitor) : null;
+
+  return (
+    <MapSheet
+      title={trail.name}
+      subtitle={property.name}
+      collapseKey={highlightedSegment?.id}
+      items={trail.segments}
+      renderItem={(segment, index) => (
+        <SegmentRow
+          segment={segment}
+          index={index}
+          isHighlighted={segment === highlightedSegment}
+          progressText={
+            segment === trailPoint?.segment
+              ? formatSegmentProgress(getSegmentProgress(trailPoint), units)
+              : undefined
+          }
+          onToggle={highlightSegment}
+        />
+      )}
+    >
+      <FactRow
+        facts={[
+          {
+            label: 'Total length',
+            value: formatDistance(calculateTrailLengthM(trail), units),
+          },
+          { label: 'Difficulty', value: formatDifficulty(trail.difficulty) },
+          { label: 'Surface', value: trail.surface || 'Not listed' },
+        ]}
+      />
+      <SelectionAlerts property={property} trailId={trail.id} />
+      {trailPoint && <TrailProgress trailPoint={trailPoint} />}
+      <AccessibilityLine accessible={trail.accessible} />
+    </MapSheet>
+  );
+}
