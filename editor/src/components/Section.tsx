@@ -5,7 +5,7 @@ interface Props {
   title: string;
   description?: string;
   action?: ReactNode;
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 /** A card with a heading. */

@@ -1,8 +1,10 @@
 import type { UseFormReturnType } from '@mantine/form';
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { ApiError } from '../api/client';
+
+const INVALID_FIELD_SELECTOR = '[aria-invalid="true"], [data-invalid-group]';
 
 interface Options<Values, Result> {
   send: (values: Values) => Promise<Result>;
@@ -19,28 +21,29 @@ export function useSubmit<Values, Result>(
   { send, onSuccess, onError }: Options<Values, Result>,
 ) {
   const formRef = useRef<HTMLFormElement>(null);
+  const [failureCount, setFailureCount] = useState(0);
+  const countFailure = () => setFailureCount(count => count + 1);
   const mutation = useMutation({
     mutationFn: send,
     onSuccess,
     onError: error => {
       form.setErrors(error instanceof ApiError ? error.fieldErrors : {});
+      countFailure();
       return onError?.(error);
     },
   });
 
   useEffect(() => {
-    if (mutation.error) {
-      formRef.current
-        ?.querySelector<HTMLElement>('[aria-invalid="true"]')
-        ?.focus();
-    }
-  }, [mutation.error]);
+    formRef.current
+      ?.querySelector<HTMLElement>(INVALID_FIELD_SELECTOR)
+      ?.focus();
+  }, [failureCount]);
 
   const onSubmit = form.onSubmit(values => {
     if (!mutation.isPending) {
       mutation.mutate(values);
     }
-  });
+  }, countFailure);
 
   return { mutation, formProps: { ref: formRef, onSubmit, noValidate: true } };
 }

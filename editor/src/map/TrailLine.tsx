@@ -1,19 +1,15 @@
-import type { LatLngTuple, PathOptions } from 'leaflet';
+import type { LatLngTuple } from 'leaflet';
 import { useMemo } from 'react';
 import { Polyline, Tooltip } from 'react-leaflet';
 
-import type { Difficulty, Segment } from '../../../src/domain/content';
-import { LIGHT_COLORS as COLORS } from '../../../src/styles/tokens';
-
-export type TrailStyleName = Difficulty | 'unrated' | 'selected';
-
-const LINE_STYLES: Record<TrailStyleName, PathOptions & { weight: number }> = {
-  easy: { color: COLORS.success, weight: 3 },
-  moderate: { color: COLORS.info, weight: 3, dashArray: '12 7' },
-  hard: { color: COLORS.text, weight: 3, dashArray: '4 6' },
-  unrated: { color: COLORS.textMuted, weight: 2 },
-  selected: { color: COLORS.accent, weight: 6 },
-};
+import type { Segment } from '../../../src/domain/content';
+import type { LineKind } from '../../../src/domain/map/lines';
+import {
+  CASING_COLOR,
+  CASING_EXTRA_WIDTH,
+  getSvgDashes,
+  LINE_STYLES,
+} from '../../../src/styles/mapSymbols';
 
 type SegmentGeometry = Pick<Segment, 'coordinates'>;
 
@@ -27,7 +23,7 @@ export function getSegmentLines(segments: SegmentGeometry[]): LatLngTuple[][] {
 interface Props {
   name: string;
   segments: SegmentGeometry[];
-  styleName: TrailStyleName;
+  styleName: LineKind;
   onClick?: () => void;
 }
 
@@ -39,12 +35,23 @@ export function TrailLine({ name, segments, styleName, onClick }: Props) {
     <>
       <Polyline
         positions={lines}
-        pathOptions={{ color: COLORS.surface, weight: style.weight + 4 }}
+        pathOptions={{
+          color: CASING_COLOR,
+          weight: style.width + CASING_EXTRA_WIDTH,
+        }}
         eventHandlers={onClick && { click: onClick }}
       >
         <Tooltip sticky>{name}</Tooltip>
       </Polyline>
-      <Polyline positions={lines} pathOptions={style} interactive={false} />
+      <Polyline
+        positions={lines}
+        pathOptions={{
+          color: style.color,
+          weight: style.width,
+          ...getSvgDashes(style),
+        }}
+        interactive={false}
+      />
     </>
   );
 }

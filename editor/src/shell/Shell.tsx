@@ -1,9 +1,11 @@
 import { AppShell, Box, Burger, Group } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
+import { Suspense } from 'react';
 import { Outlet, ScrollRestoration } from 'react-router';
 
 import { ReferenceDataProvider } from '../api/ReferenceData';
 import { Logo } from '../components/Logo';
+import { LoadingCard } from '../components/QueryContent';
 import { Navigation } from './Navigation';
 import classes from './Shell.module.css';
 
@@ -48,7 +50,9 @@ export function Shell() {
       <AppShell.Main>
         <Box maw="76rem">
           <ReferenceDataProvider>
-            <Outlet />
+            <Suspense fallback={<LoadingCard />}>
+              <Outlet />
+            </Suspense>
           </ReferenceDataProvider>
         </Box>
       </AppShell.Main>

@@ -17,6 +17,10 @@ LOGIN_LIFETIME = timedelta(days=14)
 JWT_ALGORITHM = "HS256"
 
 
+def get_signing_key() -> jwt.Key:
+    return jwt.Key.load(get_settings().secret_key.get_secret_value(), JWT_ALGORITHM)
+
+
 def find_active_user(session: Session, email: str) -> User | None:
     return session.scalar(select(User).where(User.email == email, User.is_active))
 
@@ -47,16 +51,15 @@ def create_login(session: Session, user: User) -> str:
     user.last_signed_in_at = now
     session.flush()
     claims = {"sub": user.id, "jti": login.id, "exp": login.expires_at}
-    return jwt.encode(claims, get_settings().secret_key.get_secret_value(), JWT_ALGORITHM)
+    return jwt.encode(claims, get_signing_key(), JWT_ALGORITHM)
 
 
 def decode_login_id(token: str | None) -> str | None:
     """Return None for a missing, expired or forged `token`."""
     if token is None:
         return None
-    secret = get_settings().secret_key.get_secret_value()
     try:
-        claims = jwt.decode(token, secret, [JWT_ALGORITHM], options={"require": ["exp", "jti"]})
+        claims = jwt.decode(token, get_signing_key(), [JWT_ALGORITHM], options={"require": ["exp", "jti"]})
     except jwt.InvalidTokenError:
         return None
     return str(claims["jti"])

@@ -1,0 +1,56 @@
+import {
+  Accessibility,
+  Bike,
+  Blocks,
+  ChessKnight,
+  CircleCheck,
+  Coffee,
+  Dog,
+  Fish,
+  Flag,
+  Footprints,
+  House,
+  Landmark,
+  Leaf,
+  Sailboat,
+  ShowerHead,
+  Snowflake,
+  SquareParking,
+  Tent,
+  Toilet,
+  Umbrella,
+  Utensils,
+  WavesLadder,
+  type LucideIcon,
+} from 'lucide-react';
+
+import type { AmenityIcon } from '../../../src/domain/content';
+
+/** The app draws the same icons from Lucide's React Native package. */
+export const AMENITY_ICONS: Record<
+  AmenityIcon,
+  { label: string; Icon: LucideIcon }
+> = {
+  accessible: { label: 'Wheelchair', Icon: Accessibility },
+  camping: { label: 'Camping', Icon: Tent },
+  cabins: { label: 'Cabins', Icon: House },
+  picnic: { label: 'Picnic', Icon: Utensils },
+  restrooms: { label: 'Restrooms', Icon: Toilet },
+  showers: { label: 'Showers', Icon: ShowerHead },
+  pets: { label: 'Pets', Icon: Dog },
+  swimming: { label: 'Swimming', Icon: WavesLadder },
+  beach: { label: 'Beach', Icon: Umbrella },
+  fishing: { label: 'Fishing', Icon: Fish },
+  boating: { label: 'Boating', Icon: Sailboat },
+  hiking: { label: 'Hiking', Icon: Footprints },
+  biking: { label: 'Biking', Icon: Bike },
+  playground: { label: 'Playground', Icon: Blocks },
+  golf: { label: 'Golf', Icon: Flag },
+  nature_center: { label: 'Nature center', Icon: Leaf },
+  museum: { label: 'Museum', Icon: Landmark },
+  food: { label: 'Food', Icon: Coffee },
+  winter: { label: 'Winter', Icon: Snowflake },
+  horseback: { label: 'Horseback', Icon: ChessKnight },
+  parking: { label: 'Parking', Icon: SquareParking },
+  other: { label: 'Other', Icon: CircleCheck },
+};

@@ -1,0 +1,51 @@
+import { NativeSelect } from '@mantine/core';
+import { useMemo } from 'react';
+
+import type { Property } from '../../../src/domain/content';
+import { useReferenceData } from '../api/ReferenceData';
+import { Section } from '../components/Section';
+import { getPoints } from '../map/position';
+import { PositionField } from '../map/PositionField';
+import { PropertyMarkers } from '../map/PropertyMarkers';
+import type { PropertySectionProps } from './propertyValues';
+
+const TIME_ZONES = Intl.supportedValuesOf('timeZone');
+
+export function LocationSection({
+  form,
+  property,
+}: PropertySectionProps & { property: Property | null }) {
+  const { config, properties } = useReferenceData();
+  const { regionId, timeZone } = form.values;
+  const others = useMemo(
+    () => properties.filter(({ id }) => id !== property?.id),
+    [properties, property?.id],
+  );
+  const neighbors = properties.filter(other => other.regionId === regionId);
+  // The browser's list lacks some valid names, such as "UTC".
+  const timeZones = [...new Set([config.timeZone, timeZone, ...TIME_ZONES])];
+  return (
+    <Section
+      title="Location"
+      description="Directions lead here, so mark the main entrance. Gray dots are other properties."
+    >
+      <PositionField
+        key={regionId}
+        lat={form.getInputProps('lat')}
+        lng={form.getInputProps('lng')}
+        points={getPoints(neighbors.length > 0 ? neighbors : properties)}
+      >
+        <PropertyMarkers properties={others} />
+      </PositionField>
+      <NativeSelect
+        label="Time zone"
+        description="Hours, events and alerts here use this zone."
+        data={timeZones.map(value => ({
+          value,
+          label: value.replaceAll('_', ' '),
+        }))}
+        {...form.getInputProps('timeZone')}
+      />
+    </Section>
+  );
+}
