@@ -17,16 +17,21 @@ from tamarack.push.keys import load_key_file
 
 
 def serve_gateway(
-    port: Annotated[int, typer.Option()], key_directory: Annotated[Path, typer.Option()]
+    port: Annotated[int, typer.Option()],
+    key_directory: Annotated[Path, typer.Option()],
+    tls_file: Annotated[str | None, typer.Option(help="A PEM key and its certificate.")] = None,
 ) -> None:
+    scheme = "https" if tls_file else "http"
     app = create_gateway(
-        origin=f"http://127.0.0.1:{port}",
+        origin=f"{scheme}://127.0.0.1:{port}",
         apns_public_key=encode_public_key(load_key_file(key_directory / APNS_KEY_NAME)),
         vapid_public_key=encode_public_key(load_key_file(key_directory / VAPID_KEY_NAME)),
     )
-    # Hypercorn serves HTTP/1.1 and cleartext HTTP/2 on one port.
+    # Hypercorn serves HTTP/1.1 and HTTP/2 on one port, with or without TLS.
     config = Config.from_mapping(
         bind=f"127.0.0.1:{port}",
+        certfile=tls_file,
+        keyfile=tls_file,
         backlog=1024,
         loglevel="WARNING",
         keep_alive_timeout=600,

@@ -4,7 +4,7 @@ import random
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 
-from sqlalchemy import Interval, bindparam, delete, func, select, update
+from sqlalchemy import Interval, bindparam, delete, func, select, text, update
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from tamarack.devices.models import Device
@@ -53,7 +53,11 @@ async def claim_deliveries(
         .limit(limit)
         .with_for_update(of=Delivery, skip_locked=True)
     )
-    return [ClaimedDelivery(*row) for row in result]
+    deliveries = [ClaimedDelivery(*row) for row in result]
+    if deliveries:
+        # Releases the locks of a worker that freezes or loses its network while sending.
+        await connection.execute(text("SET LOCAL idle_in_transaction_session_timeout = '2min'"))
+    return deliveries
 
 
 async def drop_deliveries(connection: AsyncConnection, delivery_ids: list[int]) -> None:

@@ -15,6 +15,7 @@ from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from tamarack.clock import get_current_time
 from tamarack.database import CONNECT_ARGUMENTS, get_database_url, open_transaction
 from tamarack.devices.tokens import Platform
+from tamarack.imports.service import prune_imports
 from tamarack.push.dispatch import Dispatcher
 from tamarack.push.keys import load_key_file
 from tamarack.push.models import OutboxEntry
@@ -31,8 +32,8 @@ POLL_INTERVAL_SECONDS = 0.5
 BATCHES_PER_PLATFORM = 2
 
 WORKER_CONNECT_ARGUMENTS = CONNECT_ARGUMENTS | {
-    # Releases the locks of a worker that froze or lost its network while sending.
-    "options": "-c idle_in_transaction_session_timeout=120s",
+    # A plan cached while the queue was empty would scan all of it after a large expansion.
+    "prepare_threshold": None,
     # Ends a query to a database host that has vanished.
     "tcp_user_timeout": 30_000,
     "keepalives_idle": 30,
@@ -87,9 +88,9 @@ def log_database_errors() -> Iterator[None]:
 
 
 @log_database_errors()
-def expand_outbox(platforms: list[Platform]) -> None:
+def expand_outbox(platforms: list[Platform], stop_event: asyncio.Event) -> None:
     has_expanded = True
-    while has_expanded:
+    while has_expanded and not stop_event.is_set():
         with open_transaction() as session:
             has_expanded = expand_next_entry(session, platforms)
 
@@ -98,16 +99,19 @@ def expand_outbox(platforms: list[Platform]) -> None:
 def prune_finished_rows() -> None:
     with open_transaction() as session:
         prune_outbox(session)
+        prune_imports(session)
 
 
-def create_scheduler(platforms: list[Platform]) -> BackgroundScheduler:
+def create_scheduler(platforms: list[Platform], stop_event: asyncio.Event) -> BackgroundScheduler:
     # It would warn of every run that it skips while a large expansion is in progress.
     logging.getLogger("apscheduler.scheduler").setLevel(logging.ERROR)
     scheduler = BackgroundScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None})
     scheduler.add_job(prune_finished_rows, "interval", hours=1, next_run_time=get_current_time())
     # A worker with no credentials leaves the entries to one that has them.
     if platforms:
-        scheduler.add_job(expand_outbox, "interval", [platforms], seconds=POLL_INTERVAL_SECONDS)
+        scheduler.add_job(
+            expand_outbox, "interval", (platforms, stop_event), seconds=POLL_INTERVAL_SECONDS
+        )
     return scheduler
 
 
@@ -136,7 +140,7 @@ async def run_worker(settings: PushSettings) -> None:
     async with open_dispatchers(settings) as dispatchers, asyncio.TaskGroup() as tasks:
         for dispatcher in dispatchers * BATCHES_PER_PLATFORM:
             tasks.create_task(dispatch_until_stopped(dispatcher, stop_event))
-        scheduler = create_scheduler(platforms)
+        scheduler = create_scheduler(platforms, stop_event)
         scheduler.start()
         if platforms:
             logger.info("Sending notifications through %s", " and ".join(platforms))

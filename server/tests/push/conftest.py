@@ -8,9 +8,7 @@ from dev.push.keys import APNS_KEY_NAME, VAPID_KEY_NAME, create_development_keys
 
 from tamarack.push.settings import get_push_settings
 from tests.factories import create_property
-from tests.push.support import PLATFORMS, Gateway, find_free_port, is_listening, wait_until
-
-ROOT_DIRECTORY = Path(__file__).parents[3]
+from tests.push.support import PLATFORMS, Gateway, run_gateway, wait_until
 
 
 @pytest.fixture(scope="session")
@@ -22,15 +20,8 @@ def key_directory(tmp_path_factory):
 
 @pytest.fixture(scope="session")
 def gateway_origin(key_directory):
-    port = find_free_port()
-    options = ["--port", str(port), "--key-directory", key_directory]
-    command = [sys.executable, "-m", "dev.push.main", *options]
-    with subprocess.Popen(command, cwd=ROOT_DIRECTORY) as process:
-        try:
-            wait_until(lambda: is_listening(port))
-            yield f"http://127.0.0.1:{port}"
-        finally:
-            process.kill()
+    with run_gateway(key_directory) as port:
+        yield f"http://127.0.0.1:{port}"
 
 
 @pytest.fixture(autouse=True)

@@ -3,9 +3,13 @@
 import asyncio
 import secrets
 import socket
+import subprocess
+import sys
 import time
+from contextlib import contextmanager
+from pathlib import Path
 
-import httpx
+import httpx2
 from dev.push.phones import build_tokens
 from sqlalchemy import func, select, update
 
@@ -16,6 +20,7 @@ from tamarack.push.models import Delivery
 from tamarack.push.settings import PushSettings
 from tamarack.push.worker import expand_outbox, open_dispatchers
 
+ROOT_DIRECTORY = Path(__file__).parents[3]
 PLATFORMS = ["apns", "webpush"]
 WAIT_TIMEOUT_SECONDS = 90
 
@@ -37,12 +42,27 @@ def is_listening(port):
         return client.connect_ex(("127.0.0.1", port)) == 0
 
 
+@contextmanager
+def run_gateway(key_directory, *options):
+    """Run the fake gateways in a process, and yield their port."""
+    port = find_free_port()
+    command = [sys.executable, "-m", "dev.push.main", "--port", str(port), *options]
+    with subprocess.Popen(
+        [*command, "--key-directory", key_directory], cwd=ROOT_DIRECTORY
+    ) as process:
+        try:
+            wait_until(lambda: is_listening(port))
+            yield port
+        finally:
+            process.kill()
+
+
 class Gateway:
     """A client of the fake gateways' control routes."""
 
     def __init__(self, origin):
         self.origin = origin
-        self.client = httpx.Client(base_url=origin, trust_env=False, timeout=WAIT_TIMEOUT_SECONDS)
+        self.client = httpx2.Client(base_url=origin, trust_env=False, timeout=WAIT_TIMEOUT_SECONDS)
 
     def register_phones(self, platform, property_ids, count):
         """Register `count` new phones, and return their ids."""
@@ -99,7 +119,7 @@ def get_counts(editor_client, group):
 
 
 def expand_entries():
-    expand_outbox(PushSettings().configured_platforms)
+    expand_outbox(PushSettings().configured_platforms, asyncio.Event())
 
 
 def dispatch_one_batch():

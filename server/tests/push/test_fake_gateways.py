@@ -2,7 +2,7 @@
 
 import time
 
-import httpx
+import httpx2
 import jwt
 import pytest
 from cryptography.exceptions import InvalidTag
@@ -67,7 +67,7 @@ def test_fake_apns_refuses(gateway, changes, expected_reason):
     } | changes.get("headers", {})
     is_http2 = changes.get("is_http2", True)
 
-    with httpx.Client(http1=not is_http2, http2=is_http2, trust_env=False, timeout=60) as client:
+    with httpx2.Client(http1=not is_http2, http2=is_http2, trust_env=False, timeout=60) as client:
         url = f"{gateway.origin}/3/device/{PHONE_ID}"
         response = client.post(url, headers=headers, content=changes.get("body"))
 

@@ -84,6 +84,20 @@ def test_a_stalled_platform_does_not_delay_the_other(
     assert "Timeout" not in worker.read_log()
 
 
+def test_sending_resumes_after_every_request_timed_out(
+    gateway, editor_client, park, platform, start_worker, monkeypatch
+):
+    monkeypatch.setenv("PUSH_TIMEOUT_SECONDS", "4")
+    gateway.register_phones(platform, [park.id], BATCH_SIZE)
+    # These responses are never released.
+    gateway.set_fault(platform, count=BATCH_SIZE)
+    start_worker()
+
+    group = post_alert(editor_client, park.id)
+
+    wait_until_sent(editor_client, group, BATCH_SIZE)
+
+
 def test_the_log_names_failures_but_no_token(gateway, editor_client, park, start_worker):
     phone_ids = [gateway.register_phone(platform, park.id) for platform in PLATFORMS]
     gateway.set_fault("apns", status=500, body={"reason": "InternalServerError"})

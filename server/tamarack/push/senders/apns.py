@@ -3,7 +3,7 @@
 import ssl
 from datetime import datetime, timedelta
 
-import httpx
+import httpx2
 import jwt
 import orjson
 from cryptography.hazmat.primitives.asymmetric import ec
@@ -37,7 +37,7 @@ def serialize_notification(notification: Notification) -> bytes:
     )
 
 
-def parse_error_body(response: httpx.Response) -> ErrorBody:
+def parse_error_body(response: httpx2.Response) -> ErrorBody:
     try:
         return ErrorBody.model_validate_json(response.content)
     except ValidationError:
@@ -51,7 +51,7 @@ class ApnsSender:
         self.signing_key = jwt.Key.load(key, "ES256")
         self.authorization = ""
         self.renew_at: datetime | None = None
-        self.client = httpx.AsyncClient(
+        self.client = httpx2.AsyncClient(
             base_url=settings.apns_url,
             http1=False,
             http2=True,
@@ -60,7 +60,7 @@ class ApnsSender:
             # A read or write timeout also discards the connection, which may be half-open.
             timeout=settings.push_timeout_seconds / 2,
             # Apple asks providers to keep connections open.
-            limits=httpx.Limits(keepalive_expiry=300),
+            limits=httpx2.Limits(keepalive_expiry=300),
         )
 
     def get_authorization(self) -> str:
