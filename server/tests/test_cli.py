@@ -6,7 +6,7 @@ import subprocess
 import sys
 from pathlib import Path
 
-import httpx
+import httpx2
 import pytest
 from websockets.sync.client import connect
 
@@ -64,7 +64,7 @@ def wait_for_address(process):
 def test_server_logs_no_visitor_address_or_push_token(server_process):
     address = wait_for_address(server_process)
 
-    httpx.put(f"http://{address}/devices/apns.0123456789abcdef", json={}, trust_env=False)
+    httpx2.put(f"http://{address}/devices/apns.0123456789abcdef", json={}, trust_env=False)
     with connect(f"ws://{address}/content/revisions", proxy=None) as websocket:
         websocket.recv()
     server_process.terminate()
