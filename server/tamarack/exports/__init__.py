@@ -1,1 +1,1 @@
-"""Exporting content to files."""
+"""Writes content as CSV and GeoJSON files that import back unchanged."""

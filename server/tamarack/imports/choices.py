@@ -9,7 +9,7 @@ from tamarack.imports.errors import FileError
 from tamarack.imports.fields import FIELDS
 from tamarack.imports.readers.source import Row
 from tamarack.imports.schemas import MappedValue, ValueChoice, ValueMapping
-from tamarack.imports.text import collapse_whitespace, format_list, is_null, quote
+from tamarack.imports.text import collapse_whitespace, format_list, get_name_key, is_null, quote
 from tamarack.imports.vocabulary import YES, YES_NO, Vocabulary
 
 # The target that leaves out every row with a value.
@@ -26,6 +26,16 @@ def get_chosen_targets(context: PlanContext, field_name: str) -> dict[str, str]:
         if find_field(fields, name).name == field_name
         for source, target in targets.items()
     }
+
+
+def resolve_target(target: str, choices: Mapping[str, str]) -> str:
+    """Accept the label of a choice in place of its value."""
+    if not target or not choices or target in choices:
+        return target
+    for value, label in choices.items():
+        if get_name_key(target) in (get_name_key(value), get_name_key(label)):
+            return value
+    raise FileError(f"{quote(target)} isn’t one of: {format_list(choices.values())}.", "values")
 
 
 def count_values(rows: list[Row], headers: list[str]) -> Counter[str]:
@@ -48,10 +58,10 @@ def map_values(
     """
     if headers is None:
         headers = [context.headers[field_name]] if field_name in context.headers else []
-    chosen = get_chosen_targets(context, field_name)
-    for target in chosen.values():
-        if target and choices and target not in choices:
-            raise FileError(f"{quote(target)} isn’t one of: {format_list(choices)}.", "values")
+    chosen = {
+        source: resolve_target(target, choices)
+        for source, target in get_chosen_targets(context, field_name).items()
+    }
     value_counts = count_values(context.rows, headers)
     targets = {
         source: chosen[source.casefold()] if source.casefold() in chosen else suggest_target(source)

@@ -8,6 +8,7 @@ import typer
 
 from tamarack.history.recording import COMMAND_LINE
 from tamarack.imports.errors import FileError
+from tamarack.imports.processes import pause_garbage_collection
 from tamarack.imports.schemas import DateOrder, ImportKind, ImportOptions, ImportReport
 
 commands = typer.Typer()
@@ -98,7 +99,7 @@ def import_file(
 ) -> None:
     """Import a CSV, XLSX, GeoJSON, GPX, KML, KMZ or zipped shapefile."""
     # Deferred, so that other commands do not load NumPy, PROJ and GEOS.
-    from tamarack.imports.pipeline import ImportRequest, apply_import, can_apply, preview_import
+    from tamarack.imports.pipeline import ImportRequest, apply_import, preview_import
 
     options = ImportOptions(
         kind=kind,
@@ -114,7 +115,8 @@ def import_file(
     )
     request = ImportRequest(path, path.name, options)
     try:
-        report = preview_import(request) if dry_run else apply_import(request, COMMAND_LINE)
+        with pause_garbage_collection():
+            report = preview_import(request) if dry_run else apply_import(request, COMMAND_LINE)
     except FileError as error:
         typer.echo(f"{add_hint(str(error), error.option)}\nNothing was imported.", err=True)
         raise typer.Exit(1) from error
@@ -123,7 +125,7 @@ def import_file(
         typer.echo(line)
     for line in describe_failures(report):
         typer.echo(line, err=True)
-    if not can_apply(report, options):
+    if not report.can_apply(options):
         advice = "" if report.problem else " Fix the rejected rows, or add --skip-rejected."
         typer.echo(f"Nothing was imported.{advice}", err=True)
         raise typer.Exit(1)

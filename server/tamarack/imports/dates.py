@@ -7,7 +7,7 @@ from typing import NamedTuple
 from zoneinfo import ZoneInfo
 
 from dateutil import parser
-from openpyxl.utils.datetime import from_excel
+from openpyxl.utils.datetime import WINDOWS_EPOCH
 
 from tamarack.imports.errors import RowError
 from tamarack.imports.schemas import DateOrder
@@ -90,8 +90,8 @@ def parse_date_parts(
         return DateParts(instant.date(), instant.timetz())
     if SPREADSHEET_SERIAL.fullmatch(text):
         serial = float(text.replace(",", "."))
-        # Adding half a minute rounds, since a saved serial may have few decimals.
-        value = (from_excel(serial) + timedelta(seconds=30)).replace(second=0, microsecond=0)
+        # Rounded to minutes, since a saved serial may have few decimals.
+        value = WINDOWS_EPOCH + timedelta(minutes=round(serial * 24 * 60))
         return DateParts(value.date(), None if serial.is_integer() else value.time())
     if TIME_RANGE.search(text):
         raise RowError(field_name, f"{quote(text)} is a range. Put its end in a column of its own.")

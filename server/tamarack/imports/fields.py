@@ -42,6 +42,8 @@ GEOMETRY = ImportField(
     "lat lng, lat lon, geolocation, gps, location, location 1",
 )
 POSITION_FIELDS = (LATITUDE, LONGITUDE, GEOMETRY)
+# Structured values of a property, which an export writes as JSON.
+JSON_FIELDS = ("hours", "hours_exceptions", "fees", "know_before_you_go")
 
 PROPERTY_HEADERS = (
     "property name, property, park name, park, state park, facility name, facility, unit name, "
@@ -148,13 +150,13 @@ FIELDS: dict[ImportKind, tuple[ImportField, ...]] = {
         ImportField(
             "start",
             "Start",
-            "start, start date, starts, start date time, starts at, begin date, begins, "
-            "event date, date, when, from, start time",
+            "start date, event date, begin date, date, start, starts, start date time, "
+            "starts at, begins, when, from, start time",
             True,
         ),
-        ImportField("start_time", "Start time", "start time, begin time, time, times"),
-        ImportField("end", "End", "end, end date, ends, end date time, ends at, until, to"),
-        ImportField("end_time", "End time", "end time, finish time"),
+        ImportField("start_time", "Start time", "start time, begin time, time, times, start, starts, from"),
+        ImportField("end", "End", "end date, end, ends, end date time, ends at, until, to"),
+        ImportField("end_time", "End time", "end time, finish time, end, ends, to"),
         ImportField("description", "Description", "description, desc, details, summary"),
         ImportField(
             "registration_url",

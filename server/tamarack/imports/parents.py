@@ -3,15 +3,17 @@
 import re
 from collections import defaultdict
 from collections.abc import Sequence
+from functools import lru_cache
 
 from rapidfuzz import fuzz, process
 from sqlalchemy import select
+from sqlalchemy.orm import undefer
 
-from tamarack.imports.choices import get_chosen_targets
+from tamarack.imports.choices import map_values
 from tamarack.imports.context import PlanContext
 from tamarack.imports.errors import FileError, RowError
 from tamarack.imports.readers.source import Row
-from tamarack.imports.schemas import Position
+from tamarack.imports.schemas import ImportKind, Position
 from tamarack.imports.spatial import PositionSet
 from tamarack.imports.text import format_list, get_name_key, normalize_words, quote
 from tamarack.properties.models import Property
@@ -29,12 +31,17 @@ MAX_OTHER_NAME_DISTANCE_M = 3_000
 MIN_NAME_SIMILARITY = 80
 
 
-def get_short_name_key(name: str) -> str:
-    """Return one key for "St. Mary's State Park" and "Saint Marys"."""
+@lru_cache(maxsize=65_536)
+def get_short_name(name: str) -> str:
+    """Return "st marys" for both "St. Mary's State Park" and "Saint Marys"."""
     words = re.sub(r"^the ", "", DESIGNATION.sub("", normalize_words(name)))
     for word, abbreviation in (("saint", "st"), ("mount", "mt"), ("fort", "ft")):
         words = re.sub(rf"\b{word}\b", abbreviation, words)
-    return get_name_key(words)
+    return words
+
+
+def get_short_name_key(name: str) -> str:
+    return get_name_key(get_short_name(name) or name)
 
 
 def measure_distance_m(record: Property, position: Position) -> float:
@@ -44,7 +51,10 @@ def measure_distance_m(record: Property, position: Position) -> float:
 class PropertyFinder:
     def __init__(self, context: PlanContext) -> None:
         self.context = context
-        self.properties = context.session.scalars(select(Property).order_by(Property.id)).all()
+        statement = select(Property).options(undefer(Property.region_name))
+        self.properties = context.session.scalars(
+            statement.order_by(Property.name, Property.id)
+        ).all()
         if not self.properties:
             raise FileError("There are no properties yet. Import those first.")
         self.positions = PositionSet([(item.lng, item.lat) for item in self.properties])
@@ -56,12 +66,12 @@ class PropertyFinder:
             self.by_name[get_name_key(item.name)].append(item)
             self.by_short_name[get_short_name_key(item.name)].append(item)
             self.by_external_id[item.external_id].append(item)
-        self.chosen_names = get_chosen_targets(context, "property")
         self._candidates: dict[str, list[Property]] = {}
         self._substitutes: dict[str, Property] = {}
         chosen = context.options.property
         if chosen and not self._find_by_name(chosen):
             raise FileError(self._describe_unknown_name(chosen), "property")
+        self.ids_by_name = {} if chosen else self._map_names()
 
     def is_stated(self, row: Row) -> bool:
         """Return False if only its position ties `row` to a property."""
@@ -76,15 +86,28 @@ class PropertyFinder:
             return self._find_substitute(name, position)
         if position is None:
             if len(candidates) > 1:
-                choices = format_list(f"{item.region_name} ({item.id})" for item in candidates)
-                message = f"Several properties are called {quote(name)}: in {choices}. Use its ID."
-                raise RowError("property", message, "property")
+                labels = format_list(self._get_label(item) for item in candidates)
+                raise RowError("property", f"{quote(name)} could be: {labels}.", "values")
             return candidates[0]
         nearest = min(candidates, key=lambda item: measure_distance_m(item, position))
         if measure_distance_m(nearest, position) > MAX_NEAREST_DISTANCE_M:
             note = f"More than {MAX_NEAREST_DISTANCE_M // 1000} km from their property"
             self.context.add_row_note(note, nearest.name)
         return nearest
+
+    def _map_names(self) -> dict[str, str]:
+        def suggest_id(name: str) -> str | None:
+            candidates = self._find_by_name(name)
+            return candidates[0].id if len(candidates) == 1 else None
+
+        labels = {item.id: self._get_label(item) for item in self.properties}
+        has_positions = self.context.options.kind is not ImportKind.EVENTS
+        fallback_label = "Decide by position" if has_positions else "Not found"
+        return map_values(self.context, "property", suggest_id, labels, fallback_label)
+
+    def _get_label(self, record: Property) -> str:
+        is_unique = len(self.by_name[get_name_key(record.name)]) == 1
+        return record.name if is_unique else f"{record.name} ({record.region_name})"
 
     def _get_name(self, row: Row) -> str:
         if self.context.options.property:
@@ -94,7 +117,7 @@ class PropertyFinder:
         # In an edited export, a changed name overrides the id beside it.
         if record and (record in self._find_by_name(name) or not self._find_by_name(name)):
             return record.id
-        return self.chosen_names.get(name.casefold()) or name
+        return self.ids_by_name.get(name, name)
 
     def _find_by_name(self, name: str) -> list[Property]:
         if name in self.by_id:
@@ -144,8 +167,9 @@ class PropertyFinder:
 def choose_nearby(name: str, position: Position, nearby: Sequence[Property]) -> Property | None:
     """Return the most similarly named of `nearby`, or else the first if it is very near."""
     similar = process.extractOne(
-        get_short_name_key(name),
-        [get_short_name_key(item.name) for item in nearby],
+        get_short_name(name),
+        [get_short_name(item.name) for item in nearby],
+        scorer=fuzz.token_set_ratio,
         score_cutoff=MIN_NAME_SIMILARITY,
     )
     if similar is not None:

@@ -87,10 +87,6 @@ def build_plan(session: Session, request: ImportRequest) -> Plan:
     return Plan(revision, changes, build_report(context, changes, None))
 
 
-def can_apply(report: ImportReport, options: ImportOptions) -> bool:
-    return report.problem is None and (options.skip_rejected or not report.counts.rejected)
-
-
 def write_changes(session: Session, plan: Plan, request: ImportRequest, author: Author) -> None:
     changes = [change for change in plan.changes if change.outcome is not Outcome.UNCHANGED]
     if not changes:
@@ -123,12 +119,12 @@ def apply_import(
     author: Author,
     before_commit: Callable[[Session, ImportReport], None] = lambda session, report: None,
 ) -> ImportReport:
-    """Write the changes if `can_apply` holds for the returned report, and otherwise nothing."""
+    """Write the changes if the returned report allows that, and otherwise nothing."""
     for _ in range(MAX_ATTEMPTS):
         try:
             with open_transaction() as session:
                 plan = build_plan(session, request)
-                if can_apply(plan.report, request.options):
+                if plan.report.can_apply(request.options):
                     write_changes(session, plan, request, author)
                 before_commit(session, plan.report)
                 return plan.report

@@ -9,7 +9,7 @@ from functools import cache
 import numpy as np
 from pyproj import CRS, Transformer
 from pyproj.exceptions import ProjError
-from pyproj.network import set_network_enabled
+from pyproj.network import set_network_enabled  # type: ignore[attr-defined]
 
 from tamarack.imports.errors import FileError
 from tamarack.imports.readers.source import Coordinates

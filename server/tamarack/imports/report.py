@@ -14,7 +14,6 @@ from tamarack.imports.schemas import (
     ImportKind,
     ImportReport,
     Outcome,
-    Position,
     PreviewRecord,
     SourceColumn,
 )
@@ -67,8 +66,8 @@ def get_attribute_label(name: str) -> str:
     return ATTRIBUTE_LABELS.get(name, default)
 
 
-def thin_line(coordinates: list[list[float]], step: int) -> list[Position]:
-    return [(lng, lat) for lng, lat in (*coordinates[:-1:step], coordinates[-1])]
+def thin_line(coordinates: list[list[float]], step: int) -> list[list[float]]:
+    return [*coordinates[:-1:step], coordinates[-1]]
 
 
 def build_preview(context: PlanContext, changes: list[Change]) -> list[PreviewRecord]:
@@ -92,9 +91,9 @@ def build_preview(context: PlanContext, changes: list[Change]) -> list[PreviewRe
         parent = properties.get(change.get_value("property_id"))
         position = None
         if change.get_value("lat") is not None:
-            position = change.get_value("lng"), change.get_value("lat")
+            position = [change.get_value("lng"), change.get_value("lat")]
         elif parent and context.options.kind is ImportKind.EVENTS:
-            position = parent.lng, parent.lat
+            position = [parent.lng, parent.lat]
         region_name = region_names.get(change.get_value("region_id") or "")
         records.append(
             PreviewRecord(
@@ -117,8 +116,8 @@ def describe_unrecognized_values(context: PlanContext) -> list[str]:
             for item in mapping.values
             if item.target is None
         ]
-        # Planners report these two with the records that they affect.
-        if values and mapping.field not in ("type", "region"):
+        # Planners report these with the records that they affect.
+        if values and mapping.field not in ("type", "region", "property"):
             notes.append(
                 f"{mapping.label}: not recognized, so imported as "
                 f"{quote(mapping.fallback_label)}: {format_list(values)}."

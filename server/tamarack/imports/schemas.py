@@ -39,6 +39,12 @@ class ImportOptions(ApiModel):
     skip_rejected: bool = False
 
 
+class UploadQuery(ApiModel):
+    file_name: Annotated[FileText, StringConstraints(min_length=1, max_length=255)]
+    kind: ImportKind
+    property: ShortText | None = None
+
+
 class SourceColumn(ApiModel):
     header: str
     examples: list[str]
@@ -99,8 +105,8 @@ class PreviewRecord(ApiModel):
     outcome: Outcome
     parent_name: str | None = Field(description="Its property, or a property's region.")
     changed_fields: list[str]
-    position: Position | None = Field(description="`[lng, lat]`.")
-    lines: list[list[Position]] = Field(description="Simplified.")
+    position: list[float] | None = Field(description="`[lng, lat]`.")
+    lines: list[list[list[float]]] = Field(description="Simplified.")
 
 
 class ImportReport(ApiModel):
@@ -116,6 +122,9 @@ class ImportReport(ApiModel):
     notes: list[str]
     rejections: list[Rejection] = Field(description="The first 500.")
     records: list[PreviewRecord] = Field(description="At most 2,000, changed ones first.")
+
+    def can_apply(self, options: ImportOptions) -> bool:
+        return self.problem is None and (options.skip_rejected or not self.counts.rejected)
 
 
 class ImportStatus(StrEnum):

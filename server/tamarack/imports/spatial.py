@@ -19,7 +19,9 @@ class PositionSet:
     """Stores unit vectors, so that one matrix product compares a position with all of them."""
 
     def __init__(self, positions: Sequence[Position]) -> None:
-        self._vectors = np.array([get_unit_vector(item) for item in positions]).reshape(-1, 3)
+        self._vectors: Coordinates = np.array(
+            [get_unit_vector(item) for item in positions]
+        ).reshape(-1, 3)
 
     def find_within(self, position: Position, distance_m: float) -> list[int]:
         """Return the indexes of the positions within `distance_m`, nearest first."""

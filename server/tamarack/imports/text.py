@@ -29,7 +29,7 @@ def collapse_whitespace(text: str) -> str:
 def normalize_words(text: str) -> str:
     """Return the words of `text`, without case, accents or punctuation."""
     decomposed = unicodedata.normalize("NFKD", text.replace("&", " and ")).casefold()
-    return " ".join(re.findall(r"[^\W_]+", re.sub(r"['’`ʻ\u0300-\u036f]", "", decomposed)))
+    return " ".join(re.findall(r"[^\W_]+", re.sub(r"['’`\u02bb\u0300-\u036f]", "", decomposed)))
 
 
 def get_name_key(text: str) -> str:

@@ -99,7 +99,7 @@ class EventParser:
             day, time_of_day = parse_date_parts(time_text, time_field, zone, self.date_order)
             if time_of_day is None:
                 raise RowError(time_field, f"{quote(time_text)} isn’t a time, such as 2:30 PM.")
-            parts = DateParts(parts.day or day, time_of_day)
+            parts = DateParts(day or parts.day, time_of_day)
         return parts
 
 
@@ -112,7 +112,7 @@ def build_end(
     start_day: date, start_time: time | None, end: DateParts, zone: ZoneInfo
 ) -> datetime | None:
     if end.time_of_day is None:
-        return end.day and build_instant(end.day, END_OF_DAY, "end", zone)
+        return build_instant(end.day, END_OF_DAY, "end", zone) if end.day else None
     end_time = end.time_of_day.replace(tzinfo=None)
     is_overnight = (
         start_time is not None

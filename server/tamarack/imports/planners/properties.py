@@ -15,6 +15,7 @@ from tamarack.imports.drafts import (
     validate_values,
 )
 from tamarack.imports.errors import RowError
+from tamarack.imports.fields import JSON_FIELDS
 from tamarack.imports.geometry import GeometryChecker, get_position
 from tamarack.imports.matching import (
     SAME_NAME_DISTANCE_M,
@@ -32,7 +33,6 @@ from tamarack.properties.models import Property
 from tamarack.properties.schemas import PropertyInput, PropertyType
 from tamarack.settings import get_settings
 
-JSON_FIELDS = ("hours", "hours_exceptions", "fees", "know_before_you_go")
 # Passes validation until matching shows whether the property is new and needs a region.
 UNKNOWN_REGION_ID = "unknown"
 

@@ -6,7 +6,7 @@ from collections.abc import Mapping
 from io import BytesIO
 from itertools import pairwise
 
-import shapefile
+import shapefile  # type: ignore[import-untyped]
 
 from tamarack.imports.errors import FileError
 from tamarack.imports.limits import check_row_count

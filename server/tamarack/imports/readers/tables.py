@@ -129,7 +129,7 @@ def read_workbook(source: Source, content: bytes) -> None:
             )
             for sheet in workbook.worksheets:
                 # Some programs declare a wrong size, at which openpyxl would stop reading.
-                sheet.reset_dimensions()  # type: ignore[attr-defined]
+                sheet.reset_dimensions()
                 read_table(source, sheet.title, number_rows(sheet.iter_rows(values_only=True)))
         except FileError:
             raise
