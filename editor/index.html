@@ -5,6 +5,8 @@
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <meta name="color-scheme" content="light dark" />
     <meta name="robots" content="noindex" />
+    <!-- Stops the request for /favicon.ico. App.tsx sets the icon. -->
+    <link rel="icon" href="data:," />
   </head>
   <body>
     <div id="root"></div>

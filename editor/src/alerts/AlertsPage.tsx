@@ -60,7 +60,7 @@ const FILTERS = [
   {
     name: 'status',
     label: 'Status',
-    emptyLabel: 'Active and ended',
+    emptyLabel: 'All alerts',
     options: createOptions({ active: 'Active', ended: 'Ended' }),
   },
 ];

@@ -25,7 +25,7 @@ interface Props {
 /** Takes one tap and no confirmation, so it offers Undo instead. */
 export function EndAlertButton({ alert, onEnded }: Props) {
   const isClosure = alert.severity === 'closure';
-  const label = isClosure ? 'Reopen' : 'End alert';
+  const label = isClosure ? 'Reopen' : 'End';
   const undoing = useMutation({
     mutationFn: (ended: AlertGroup) =>
       saveRecord('alerts', { ...ended, expiresAt: alert.expiresAt }, ended),
@@ -63,6 +63,7 @@ export function EndAlertButton({ alert, onEnded }: Props) {
   return (
     <Button
       variant="light"
+      px="md"
       aria-label={`${label}: ${alert.title}`}
       loading={ending.isPending}
       onClick={() => ending.mutate(alert.id)}

@@ -6,7 +6,7 @@
 }
 
 .artwork {
-  background: url('../../../src/assets/illustrations/lake-day.jpg') center /
+  background: url('../../../src/assets/illustrations/lake-day.jpg') center 20% /
     cover;
 }
 

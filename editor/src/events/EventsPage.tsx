@@ -40,11 +40,7 @@ const COLUMNS: ListColumn<'events'>[] = [
       if (Date.parse(end) < Date.now()) {
         return <Badge color="textMuted">Past</Badge>;
       }
-      return isSpotlight ? (
-        <Badge color="warning">Spotlight</Badge>
-      ) : (
-        <Badge>Listed</Badge>
-      );
+      return isSpotlight && <Badge color="warning">Spotlight</Badge>;
     },
   },
 ];
@@ -53,7 +49,7 @@ const FILTERS = [
   {
     name: 'status',
     label: 'When',
-    emptyLabel: 'Upcoming and past',
+    emptyLabel: 'All events',
     options: createOptions({ upcoming: 'Upcoming', past: 'Past' }),
   },
 ];

@@ -53,6 +53,7 @@ function DetailsButton({ entry }: EntryProps) {
     <>
       <Button
         variant="light"
+        px="md"
         aria-label={`Details: ${entry.recordLabel}`}
         onClick={dialog.open}
       >

@@ -1,6 +1,6 @@
 import { Group, NativeSelect, TextInput } from '@mantine/core';
 import { useDebouncedCallback } from '@mantine/hooks';
-import { Search } from 'lucide-react';
+import { ArrowDownWideNarrow, ArrowUpNarrowWide, Search } from 'lucide-react';
 import { useEffect, useState } from 'react';
 
 import type { Column } from './RecordTable';
@@ -23,6 +23,7 @@ interface Props<Item> {
 }
 
 const SEARCH_DELAY_MS = 200;
+const DIRECTION_LABELS = { asc: 'Ascending', desc: 'Descending' };
 
 export function ListToolbar<Item>({
   searchLabel,
@@ -43,14 +44,16 @@ export function ListToolbar<Item>({
     }
   }, [search]);
 
-  const orderOptions = columns.flatMap(({ header, sort }) =>
-    sort
-      ? [
-          { value: `${sort} asc`, label: `${header}, ascending` },
-          { value: `${sort} desc`, label: `${header}, descending` },
-        ]
-      : [],
+  const orderOptions = Object.entries(DIRECTION_LABELS).map(
+    ([direction, group]) => ({
+      group,
+      items: columns.flatMap(({ header, sort }) =>
+        sort ? { value: `${sort} ${direction}`, label: header } : [],
+      ),
+    }),
   );
+  const OrderIcon =
+    order.direction === 'asc' ? ArrowUpNarrowWide : ArrowDownWideNarrow;
 
   function changeOrder(value: string) {
     const [sort = '', direction = ''] = value.split(' ');
@@ -87,6 +90,7 @@ export function ListToolbar<Item>({
       <NativeSelect
         hiddenFrom="md"
         aria-label="Sort by"
+        leftSection={<OrderIcon size={18} />}
         data={orderOptions}
         value={`${order.sort} ${order.direction}`}
         onChange={event => changeOrder(event.currentTarget.value)}

@@ -39,8 +39,10 @@
     display: flex;
     flex-wrap: wrap;
     align-items: center;
-    gap: 0.375rem 0.75rem;
-    padding: var(--mantine-spacing-sm) var(--mantine-spacing-md);
+    gap: 0.25rem 0.75rem;
+    /* The start padding aligns the details with the name, past its thumbnail. */
+    padding: 0.75rem 1rem 0.75rem 4.5rem;
+    font-size: var(--mantine-font-size-xs);
   }
 
   .table td {
@@ -48,7 +50,8 @@
   }
 
   .table td:first-child {
-    width: 100%;
+    width: calc(100% + 3.5rem);
+    margin-inline-start: -3.5rem;
   }
 
   .table td[data-action] {

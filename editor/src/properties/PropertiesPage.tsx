@@ -81,7 +81,7 @@ export function PropertiesPage() {
           {
             name: 'missing',
             label: 'To do',
-            emptyLabel: 'Complete or not',
+            emptyLabel: 'Any status',
             options: createOptions(MISSING_LABELS),
           },
         ]}

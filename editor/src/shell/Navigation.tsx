@@ -77,7 +77,6 @@ export function Navigation({ onNavigate }: { onNavigate: () => void }) {
           aria-current={currentSegment === 'account' ? 'page' : undefined}
           onClick={onNavigate}
           className={classes.link}
-          noWrap
           miw={0}
         />
         <ActionIcon

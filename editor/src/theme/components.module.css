@@ -41,6 +41,12 @@
   color: var(--color-accent);
 }
 
+.chip[data-disabled] {
+  border: 1px dashed var(--color-border);
+  background-color: transparent;
+  opacity: 0.6;
+}
+
 .chipIcon {
   display: none;
 }

@@ -113,7 +113,8 @@ export const THEME = createTheme({
     ],
   },
   variantColorResolver: resolveVariantColors,
-  fontFamily: 'system-ui, sans-serif',
+  fontFamily:
+    "-apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Inter, system-ui, sans-serif",
   // iOS zooms into a field whose text is smaller than 16 px.
   fontSizes: convertToRem({ xs: 13, sm: 14, md: 16, lg: 19, xl: 22 }),
   headings: {

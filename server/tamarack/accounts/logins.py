@@ -59,7 +59,9 @@ def decode_login_id(token: str | None) -> str | None:
     if token is None:
         return None
     try:
-        claims = jwt.decode(token, get_signing_key(), [JWT_ALGORITHM], options={"require": ["exp", "jti"]})
+        claims = jwt.decode(
+            token, get_signing_key(), [JWT_ALGORITHM], options={"require": ["exp", "jti"]}
+        )
     except jwt.InvalidTokenError:
         return None
     return str(claims["jti"])
