@@ -1,7 +1,9 @@
 import AxeBuilder from '@axe-core/playwright';
 import type { Page, Route } from '@playwright/test';
 import { CONDITIONS_KEY } from '../../dev/preview/conditions';
+import { waitUntilStored } from '../support/phone';
 import { SCENE_TIME, type Scene } from './scene';
+import { SHOWCASE_ID } from './steps';
 
 export interface SceneUrls {
   previewUrl: string;
@@ -99,7 +101,13 @@ export async function openScene(
 
   await launchApp(true, serializeRecords(scene.records ?? {}));
   if (scene.isOffline) {
-    await page.waitForLoadState('networkidle');
+    // Maps are stored after the catalog. Edited content may have none.
+    await waitUntilStored(
+      page,
+      scene.editContent
+        ? 'lastSyncAt'
+        : `{"propertyId":"${SHOWCASE_ID}","mapUpdatedAt"`,
+    );
     await launchApp(false, {});
   }
   await scene.run(page);

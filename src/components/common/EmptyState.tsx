@@ -1,4 +1,10 @@
-import { Image, StyleSheet, View, type ImageRequireSource } from 'react-native';
+import {
+  Image,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ImageRequireSource,
+} from 'react-native';
 import { SPACING } from '../../styles/tokens';
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -11,7 +17,8 @@ export interface EmptyStateProps {
   onAction(): void;
 }
 
-const ILLUSTRATION_SIZE = 168;
+/** On a shorter screen the illustration shrinks, to keep the action in view. */
+const MIN_REGULAR_HEIGHT = 700;
 
 /** Fills the rest of a scroll view with an empty or error state. */
 export function EmptyState({
@@ -21,9 +28,14 @@ export function EmptyState({
   actionLabel,
   onAction,
 }: EmptyStateProps) {
+  const isCompact = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
   return (
-    <View style={styles.container}>
-      <Image aria-hidden source={illustration} style={styles.illustration} />
+    <View style={[styles.container, isCompact && styles.compactContainer]}>
+      <Image
+        aria-hidden
+        source={illustration}
+        style={[styles.illustration, isCompact && styles.compactIllustration]}
+      />
       <AppText role="heading" variant="heading" style={styles.text}>
         {title}
       </AppText>
@@ -45,11 +57,18 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.xl,
     paddingBottom: SPACING.xxl * 2,
   },
+  compactContainer: { paddingTop: 0, paddingBottom: 0 },
   illustration: {
-    width: ILLUSTRATION_SIZE,
-    height: ILLUSTRATION_SIZE,
+    width: 168,
+    height: 168,
     marginBottom: SPACING.md,
-    borderRadius: ILLUSTRATION_SIZE / 2,
+    borderRadius: 84,
+  },
+  compactIllustration: {
+    width: 96,
+    height: 96,
+    marginBottom: 0,
+    borderRadius: 48,
   },
   text: { textAlign: 'center' },
   button: { alignSelf: 'stretch', marginTop: SPACING.md },

@@ -26,6 +26,7 @@ export function Skeleton({ children }: PropsWithChildren) {
   return (
     <View
       accessible
+      tabIndex={0}
       role="progressbar"
       aria-label="Loading"
       style={styles.group}

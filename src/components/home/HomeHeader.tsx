@@ -14,8 +14,7 @@ const MIN_WIDTH_WITH_LOGO = 350;
 export function HomeHeader() {
   const navigation = useNavigation();
   const alertCount = useFavoriteAlerts().length;
-  const { width, fontScale } = useWindowDimensions();
-  const hasSpaceForLogo = width >= MIN_WIDTH_WITH_LOGO * fontScale;
+  const hasSpaceForLogo = useWindowDimensions().width >= MIN_WIDTH_WITH_LOGO;
   return (
     <View style={headerStyles.header}>
       <View style={styles.brand}>
@@ -26,7 +25,7 @@ export function HomeHeader() {
           role="heading"
           variant="title"
           numberOfLines={1}
-          adjustsFontSizeToFit
+          allowFontScaling={false}
           style={styles.name}
         >
           Tamarack
