@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { DEFAULT_SETTINGS, type MapLayer } from '../../src/domain/settings';
-import type { Scene } from './scene';
+import { changeConditions } from '../support/conditions';
+import { SCENE_TIME, type Scene } from './scene';
 import {
   clickControl,
   lengthenNames,
@@ -46,6 +47,16 @@ function waitUntilIdle(page: Page) {
 function searchFor(query: string): Scene['run'] {
   return page =>
     page.getByRole('searchbox', { name: 'Find a place' }).fill(query);
+}
+
+async function loseConnection(page: Page) {
+  await changeConditions(page, { isConnected: false });
+}
+
+async function losePosition(page: Page) {
+  await changeConditions(page, { position: null });
+  await page.clock.setFixedTime(SCENE_TIME.getTime() + 180_000);
+  await page.clock.fastForward(180_000);
 }
 
 const waitForPark = runSteps(waitForMarker('Upper Falls'), waitUntilIdle);
@@ -147,7 +158,16 @@ const SCENES: Scene[] = [
     conditions: NO_POSITION,
     run: openWhereAmI,
   },
-  { name: 'map-offline', ...PARK, isOffline: true, run: waitForPark },
+  {
+    name: 'map-offline',
+    ...PARK,
+    run: runSteps(waitForPark, loseConnection, waitForText(/^Offline/)),
+  },
+  {
+    name: 'map-stale-position',
+    ...PARK,
+    run: runSteps(waitForPark, losePosition, waitForText(/^Last located/)),
+  },
   {
     name: 'map-notices-large-text',
     ...PARK,

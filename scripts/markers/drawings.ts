@@ -135,8 +135,8 @@ function drawCluster(count: (typeof CLUSTER_SIZES)[number]): Drawing {
 }
 
 function drawVisitor(name: MarkerIcon, color: string): Drawing {
-  const content = drawDisc(9, '#FFF') + `<circle r="7" fill="${color}"/>`;
-  return { name, content, size: 28, anchorY: 0.5 };
+  const content = drawDisc(10.5, '#FFF') + `<circle r="8.5" fill="${color}"/>`;
+  return { name, content, size: 32, anchorY: 0.5 };
 }
 
 export const DRAWINGS: Drawing[] = [

@@ -91,5 +91,5 @@ export function getMarkerZIndex(icon: MarkerIcon): number {
   if (icon === 'junction') {
     return 10;
   }
-  return icon.startsWith('feature') ? 11 : 12;
+  return icon.startsWith('feature') ? 12 : 11;
 }

@@ -1,6 +1,6 @@
 import L from 'leaflet';
 import type { MapLayer } from '../../../src/domain/settings';
-import { traceStates } from './outlines';
+import { CANADA_RING, STATE_RINGS, traceRings } from './outlines';
 import { createField, TILE_SIZE, traceContours, type Field } from './terrain';
 
 export type BaseStyle = MapLayer | 'darkStreet' | 'offline';
@@ -103,8 +103,7 @@ function paintTile(
   }
 
   const { land, woods, border, road, contour } = PALETTES[style];
-  const states = traceStates(tile);
-  context.clip(states);
+  context.clip(traceRings([...STATE_RINGS, CANADA_RING], tile));
   context.fillStyle = land;
   context.fill(tileArea);
 
@@ -143,7 +142,7 @@ function paintTile(
       4.5,
     );
   }
-  strokePath(context, states, border, 1.2);
+  strokePath(context, traceRings(STATE_RINGS, tile), border, 1.2);
 }
 
 class DrawnLayer extends L.GridLayer {

@@ -1,7 +1,7 @@
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Property } from '../../domain/content';
-import { searchProperties } from '../../domain/search';
+import { suggestProperties } from '../../domain/map/suggestions';
 import { useMapActions, useMapState } from '../../hooks/map/mapStore';
 import { useCollection } from '../../hooks/useCatalog';
 import { useListPosition } from '../../hooks/useLocation';
@@ -32,11 +32,7 @@ export function MapHeader({ isMapMissing }: { isMapMissing: boolean }) {
   const { colorScheme } = useTheme();
   const hasScrim = useSetting('mapLayer') === LOW_CONTRAST_LAYERS[colorScheme];
   const results = isSearching
-    ? searchProperties(
-        properties,
-        { query, regionIds: [], types: [] },
-        position,
-      )
+    ? suggestProperties(properties, query, position)
     : [];
 
   function chooseProperty(property: Property) {
@@ -48,7 +44,7 @@ export function MapHeader({ isMapMissing }: { isMapMissing: boolean }) {
     <View style={styles.header}>
       {hasScrim && <View style={[styles.scrim, { height: top }]} />}
       <View
-        style={[styles.column, { paddingTop: top + SPACING.xs }]}
+        style={[styles.column, { paddingTop: top + SPACING.sm }]}
         onLayout={({ nativeEvent }) => {
           if (!isSearching && nativeEvent.layout.height > 0) {
             reportLayout({ headerHeight: nativeEvent.layout.height });
@@ -76,7 +72,7 @@ export function MapHeader({ isMapMissing }: { isMapMissing: boolean }) {
         </View>
       </View>
       {!isSearching && (
-        <View style={[styles.controls, { paddingTop: top + SPACING.xs + 1 }]}>
+        <View style={[styles.controls, { paddingTop: top + SPACING.sm + 1 }]}>
           <MapControls />
         </View>
       )}

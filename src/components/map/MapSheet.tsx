@@ -18,7 +18,7 @@ import { SheetHeader, type SheetHeaderProps } from '../common/SheetHeader';
 import { SHEET_HANDLE_HEIGHT, SheetHandle } from './SheetHandle';
 
 /** Fractions of the map's height. Taller content rests lower, and expands. */
-const MAX_WHOLE_FRACTION = 0.56;
+const MAX_WHOLE_FRACTION = 0.62;
 const RESTING_FRACTION = 0.46;
 
 export interface MapSheetProps<Item> extends Omit<SheetHeaderProps, 'onClose'> {

@@ -27,7 +27,7 @@ const FEATURE_ICONS: Record<MapFeatureKind, LucideIcon> = {
   other: Star,
 };
 
-export const SYMBOL_SIZE = 32;
+const SYMBOL_SIZE = 32;
 
 /** A marker's icon and color, for a row or the legend. */
 export function MapSymbol({

@@ -5,7 +5,6 @@ import {
   formatSegmentProgress,
 } from '../../domain/map/mapText';
 import {
-  getSegmentProgress,
   getTrailProgress,
   type TrailPoint,
 } from '../../domain/map/trailPosition';
@@ -23,7 +22,7 @@ export function TrailProgress({ trailPoint }: { trailPoint: TrailPoint }) {
     const name = formatSegmentName(trailPoint.segment, trailPoint.segmentIndex);
     return (
       <AppText variant="caption" color="info">
-        {`You are on ${name} · ${formatSegmentProgress(getSegmentProgress(trailPoint), units)}`}
+        {`You are on ${name} · ${formatSegmentProgress(trailPoint, units)}`}
       </AppText>
     );
   }

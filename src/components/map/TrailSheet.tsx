@@ -4,10 +4,7 @@ import { calculateTrailLengthM, formatDistance } from '../../domain/distance';
 import { formatDifficulty } from '../../domain/labels';
 import type { IndexedMap } from '../../domain/map/indexedMap';
 import { formatSegmentProgress } from '../../domain/map/mapText';
-import {
-  getSegmentProgress,
-  locateOnTrail,
-} from '../../domain/map/trailPosition';
+import { locateOnTrail } from '../../domain/map/trailPosition';
 import { useMapActions } from '../../hooks/map/mapStore';
 import { useVisitor } from '../../hooks/map/useVisitor';
 import { useSetting } from '../../hooks/useSettings';
@@ -54,7 +51,7 @@ export function TrailSheet({
           isHighlighted={segment === highlightedSegment}
           progressText={
             segment === trailPoint?.segment
-              ? formatSegmentProgress(getSegmentProgress(trailPoint), units)
+              ? formatSegmentProgress(trailPoint, units)
               : undefined
           }
           onToggle={highlightSegment}

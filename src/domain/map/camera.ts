@@ -46,8 +46,13 @@ function unprojectPoint(x: number, y: number): LatLng {
   };
 }
 
+/** Returns the width of one degree of longitude. */
+export function getPointsPerDegree(zoom: number): number {
+  return getWorldSizePt(zoom) / 360;
+}
+
 export function getMetersPerPoint(lat: number, zoom: number): number {
-  return (360 * METERS_PER_DEGREE * getLngScale(lat)) / getWorldSizePt(zoom);
+  return (METERS_PER_DEGREE * getLngScale(lat)) / getPointsPerDegree(zoom);
 }
 
 /** Returns the camera that shows exactly `bounds` in a view of `size`. */

@@ -28,6 +28,8 @@ export interface CameraContext {
 
 export const WALKING_ZOOM = 15;
 const MIN_VISITOR_ZOOM = 5;
+/** A whole state needs the room, so it may reach under the controls. */
+const OVERVIEW_EXTRA_WIDTH = 80;
 
 /** Returns the view of the whole park system. */
 export function getOverviewCamera(
@@ -36,10 +38,10 @@ export function getOverviewCamera(
 ): Camera {
   return properties.length === 0
     ? { center: { lat: 0, lng: 0 }, zoom: MIN_ZOOM }
-    : fitBounds(
-        calculateBounds(properties.map(({ lat, lng }) => [lng, lat])),
-        size,
-      );
+    : fitBounds(calculateBounds(properties.map(({ lat, lng }) => [lng, lat])), {
+        ...size,
+        width: size.width + OVERVIEW_EXTRA_WIDTH,
+      });
 }
 
 function getNearestPropertyZoom(

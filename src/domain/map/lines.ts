@@ -4,7 +4,7 @@ import type { Coordinate } from '../distance';
 import { intersectsBounds } from './bounds';
 import type { OverlayWindow } from './camera';
 import type { IndexedMap } from './indexedMap';
-import { buildPaths, DETAIL_ZOOMS, getDetailLevel, type Path } from './paths';
+import { buildPaths, COARSEST_LEVEL, getDetailLevel, type Path } from './paths';
 import type { SelectedRecords } from './selection';
 
 export type LineKind =
@@ -38,8 +38,8 @@ interface Candidate {
 }
 
 /** Each line is drawn twice, once as its casing, so the map gets double these. */
-export const MAX_VERTEX_COUNT = 10_000;
-export const MAX_LINE_COUNT = 600;
+const MAX_VERTEX_COUNT = 10_000;
+const MAX_LINE_COUNT = 600;
 
 /** Past a limit, lines of a lower priority are left out first. */
 const PRIORITIES: Record<LineKind, number> = {
@@ -124,7 +124,7 @@ export function selectLines(
   const candidates = findCandidates(window, sources);
   let level = getDetailLevel(window.zoom);
   while (
-    level < DETAIL_ZOOMS.length - 1 &&
+    level < COARSEST_LEVEL &&
     countVertices(candidates, level) > MAX_VERTEX_COUNT
   ) {
     level += 1;

@@ -6,8 +6,9 @@ import {
   type DistanceUnits,
   type LatLng,
 } from '../distance';
+import { joinDetails } from '../labels';
 import { formatDuration, getCompassDirection } from './surroundings';
-import type { Progress } from './trailPosition';
+import { getSegmentProgress, type TrailPoint } from './trailPosition';
 
 export const FEATURE_KIND_LABELS: Record<MapFeatureKind, string> = {
   parking: 'Parking',
@@ -65,13 +66,19 @@ export function formatCoordinates({ lat, lng }: LatLng): string {
   return `${latText}, ${lngText}`;
 }
 
-/** "0.8 mi from its start · 1.6 mi to its end". */
+/** A segment named "A to B" gives "0.8 mi to A · 1.6 mi to B". */
 export function formatSegmentProgress(
-  { fromStartM, toEndM }: Progress,
+  trailPoint: TrailPoint,
   units: DistanceUnits,
 ): string {
-  const fromStart = formatDistance(fromStartM, units);
-  return `${fromStart} from its start · ${formatDistance(toEndM, units)} to its end`;
+  const { fromStartM, toEndM } = getSegmentProgress(trailPoint);
+  const names = trailPoint.segment.name.split(' to ');
+  const [startName, endName] =
+    names.length === 2 ? names : ['its start', 'its end'];
+  return joinDetails(
+    `${formatDistance(fromStartM, units)} to ${startName}`,
+    `${formatDistance(toEndM, units)} to ${endName}`,
+  );
 }
 
 /** "Last located 3 min ago". `now` can lag by a minute, hence the minimum. */

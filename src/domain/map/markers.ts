@@ -44,10 +44,11 @@ export interface MarkerSources {
   closedFeatureIds: ReadonlySet<string>;
 }
 
-export const MAX_MARKER_COUNT = 300;
+const MAX_MARKER_COUNT = 300;
+const MAX_PIN_COUNT = 200;
 /** A trail with more segments has junction markers on its selected one only. */
 const MAX_MARKED_SEGMENT_COUNT = 20;
-const CLUSTER_OPTIONS = { radius: 52, extent: 256, maxZoom: 16 };
+const CLUSTER_OPTIONS = { radius: 44, extent: 256, maxZoom: 16 };
 
 const getClusterIndex = memoizeByIdentity((properties: readonly Property[]) =>
   new Supercluster<{ property: Property }>(CLUSTER_OPTIONS).load(
@@ -89,25 +90,28 @@ function selectPins(
   properties: readonly Property[],
 ): MapMarker[] {
   const index = getClusterIndex(properties);
-  return index
-    .getClusters([w, s, e, n], Math.round(zoom))
-    .map(({ geometry, properties: fields }) => {
-      if (!('cluster' in fields)) {
-        return createPin(fields.property, false);
-      }
-      const { cluster_id: clusterId, point_count: pointCount } = fields;
-      const size = CLUSTER_SIZES.filter(limit => limit <= pointCount).at(-1);
-      return {
-        id: `cluster/${clusterId}`,
-        ...convertToLatLng(geometry.coordinates as Coordinate),
-        icon: `cluster-${size ?? 2}`,
-        label: `${pointCount} places`,
-        subject: {
-          kind: 'cluster',
-          getExpansionZoom: () => index.getClusterExpansionZoom(clusterId),
-        },
-      };
-    });
+  let clusters = index.getClusters([w, s, e, n], zoom);
+  if (clusters.length > MAX_PIN_COUNT) {
+    // Larger clusters keep every property on the map; cutting the list would not.
+    clusters = index.getClusters([w, s, e, n], zoom - 1);
+  }
+  return clusters.map(({ geometry, properties: fields }) => {
+    if (!('cluster' in fields)) {
+      return createPin(fields.property, false);
+    }
+    const { cluster_id: clusterId, point_count: pointCount } = fields;
+    const size = CLUSTER_SIZES.filter(limit => limit <= pointCount).at(-1);
+    return {
+      id: `cluster/${clusterId}`,
+      ...convertToLatLng(geometry.coordinates as Coordinate),
+      icon: `cluster-${size ?? 2}`,
+      label: `${pointCount} places`,
+      subject: {
+        kind: 'cluster',
+        getExpansionZoom: () => index.getClusterExpansionZoom(clusterId),
+      },
+    };
+  });
 }
 
 function selectFeatureMarkers(

@@ -1,16 +1,23 @@
 import type { Bounds, Property } from '../content';
 import { calculateDistanceM, type LatLng } from '../distance';
-import { clampToBounds, getBoundsAround, intersectsBounds } from './bounds';
-import { getCameraForBounds, type OverlayWindow } from './camera';
+import {
+  clampToBounds,
+  getBoundsAround,
+  getLngScale,
+  intersectsBounds,
+} from './bounds';
+import { getPointsPerDegree, type OverlayWindow } from './camera';
 
 /** How far "Where am I" looks for a trail, parking or a restroom. */
 export const NEARBY_RADIUS_M = 8000;
 
-export const MAX_LOADED_MAP_COUNT = 8;
+const MAX_LOADED_MAP_COUNT = 8;
+/** Below `DETAIL_ZOOM` every drawn map is a large one. */
+const MAX_LARGE_MAP_COUNT = 3;
 
-/** A map is drawn from this zoom on, or earlier once it is `MIN_MAP_SIZE` large. */
+/** A map is drawn from this zoom on, or earlier once it is `MIN_MAP_SIZE_PT` large. */
 const DETAIL_ZOOM = 12;
-const MIN_MAP_SIZE = { width: 110, height: 110 };
+const MIN_MAP_SIZE_PT = 110;
 
 function findNearestMapIds(
   properties: readonly Property[],
@@ -36,14 +43,18 @@ export function findVisibleMapIds(
   window: OverlayWindow,
 ): string[] {
   const { n, s, e, w, zoom } = window;
+  // Comparing degrees is exact enough here, and costs no projection per property.
+  const minLngSpan = MIN_MAP_SIZE_PT / getPointsPerDegree(zoom);
+  const minLatSpan = minLngSpan * getLngScale((n + s) / 2);
   return findNearestMapIds(
     properties,
     { lat: (n + s) / 2, lng: (e + w) / 2 },
     mapBounds =>
       intersectsBounds(mapBounds, window) &&
       (zoom >= DETAIL_ZOOM ||
-        zoom >= getCameraForBounds(mapBounds, MIN_MAP_SIZE).zoom),
-  );
+        mapBounds.e - mapBounds.w >= minLngSpan ||
+        mapBounds.n - mapBounds.s >= minLatSpan),
+  ).slice(0, zoom >= DETAIL_ZOOM ? MAX_LOADED_MAP_COUNT : MAX_LARGE_MAP_COUNT);
 }
 
 export function findNearbyMapIds(

@@ -4,14 +4,15 @@ import type { Coordinate } from '../distance';
 import { calculateBounds, getLngScale, METERS_PER_DEGREE } from './bounds';
 import { getMetersPerPoint } from './camera';
 
-/** One drawable line, simplified for each zoom of `DETAIL_ZOOMS`. */
+/** One drawable line: in full, then simplified for each of `SIMPLIFIED_ZOOMS`. */
 export interface Path {
   bounds: Bounds;
   detailLevels: Coordinate[][];
 }
 
 /** Finest first. A level deviates by less than a point up to its zoom. */
-export const DETAIL_ZOOMS = [18, 16, 14, 12, 10, 8];
+const SIMPLIFIED_ZOOMS = [16, 14, 12, 10, 8];
+export const COARSEST_LEVEL = SIMPLIFIED_ZOOMS.length;
 const TOLERANCE_PT = 0.75;
 
 /** Longer lines are split, so that their off-screen parts can be culled. */
@@ -19,7 +20,7 @@ const MAX_PATH_VERTEX_COUNT = 1000;
 
 /** Returns the index of the coarsest level that looks exact at `zoom`. */
 export function getDetailLevel(zoom: number): number {
-  return Math.max(DETAIL_ZOOMS.filter(limit => limit >= zoom).length - 1, 0);
+  return SIMPLIFIED_ZOOMS.filter(limit => limit >= zoom).length;
 }
 
 /** Joins each segment to the previous one if it starts at that one's end. */
@@ -54,13 +55,13 @@ function buildPath(line: Coordinate[]): Path {
     y: coordinate[1] * METERS_PER_DEGREE,
     coordinate,
   }));
-  const detailLevels = DETAIL_ZOOMS.map(zoom => {
+  const simplifiedLines = SIMPLIFIED_ZOOMS.map(zoom => {
     const toleranceM = TOLERANCE_PT * getMetersPerPoint(bounds.n, zoom);
     // `simplify` returns a subset of the objects that it is given.
     points = simplify(points, toleranceM) as typeof points;
     return points.map(point => point.coordinate);
   });
-  return { bounds, detailLevels };
+  return { bounds, detailLevels: [line, ...simplifiedLines] };
 }
 
 /** Returns the lines that draw `segments`. A gap between two is never drawn. */

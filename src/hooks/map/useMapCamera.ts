@@ -12,7 +12,7 @@ import { usePosition } from '../useLocation';
 import { useMapState, type MapState } from './mapStore';
 
 /** Keeps fitted content clear of the floating controls and the edges. */
-const FIT_MARGINS = { horizontal: 56, vertical: 28 };
+const FIT_MARGINS = { horizontal: 66, vertical: 28 };
 const MIN_FIT_SIZE = 80;
 const MAX_HEADER_FRACTION = 0.35;
 

@@ -5,7 +5,7 @@ import type { DevicePosition } from '../../services/location';
 import { usePosition } from '../useLocation';
 import { usePermissionStatus, useRequestPermission } from '../usePermission';
 
-export const STALE_POSITION_AGE_MS = 120_000;
+const STALE_POSITION_AGE_MS = 120_000;
 
 export interface Visitor extends DevicePosition {
   isStale: boolean;
