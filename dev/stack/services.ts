@@ -11,7 +11,7 @@ export interface Service {
 // `poetry -C server install` gives scripts such as `tamarack` a relative interpreter path, so
 // they run only in server/. Modules of dev/ are imported from the repository's root.
 const TAMARACK = 'poetry --directory server run tamarack';
-const PYTHON_MODULE = 'poetry --project server run python -m';
+export const PYTHON_MODULE = 'poetry --project server run python -m';
 
 /** Returns the server and its stand-ins, which `npm run dev` and the browser tests share. */
 export function getServerServices(stack: Stack): Service[] {

@@ -8,17 +8,22 @@ import {
   runDatabaseCommand,
 } from '../../dev/stack/python';
 import { checkPortsAreFree, startServices } from '../../dev/stack/runner';
-import { getServerServices, type Service } from '../../dev/stack/services';
+import {
+  getServerServices,
+  PYTHON_MODULE,
+  type Service,
+} from '../../dev/stack/services';
 import { getEnvironment, ROOT_DIRECTORY } from '../../dev/stack/stack';
 import { E2E_STACK as stack } from './stack';
 
 const env = getEnvironment(stack);
 const previewDirectory = path.join(stack.dataDirectory, 'preview');
-const previewOptions = `dev/preview --outDir "${previewDirectory}" --logLevel error`;
+const accessLogPath = path.join(stack.dataDirectory, 'preview.log');
 
+// A plain file server, because Vite allows one `vite preview` per checkout.
 const PREVIEW_SERVICE: Service = {
   name: 'preview',
-  command: `vite preview ${previewOptions} --port ${stack.ports.preview} --strictPort`,
+  command: `${PYTHON_MODULE} http.server ${stack.ports.preview} --bind 127.0.0.1 --protocol HTTP/1.1 --directory "${previewDirectory}" 2>"${accessLogPath}"`,
   ports: [stack.ports.preview],
 };
 
@@ -29,7 +34,11 @@ function isIncluded({ name }: { name: string }): boolean {
 
 async function buildBundles() {
   const builds = [
-    { name: 'preview', command: `vite build ${previewOptions}`, env },
+    {
+      name: 'preview',
+      command: `vite build dev/preview --outDir "${previewDirectory}" --logLevel error`,
+      env,
+    },
     {
       name: 'console',
       command: `vite build editor --outDir "${env.CONSOLE_DIRECTORY}" --logLevel error`,

@@ -10,7 +10,7 @@ import {
   type Stack,
 } from '../../dev/stack/stack';
 
-/** The first of ten consecutive ports. Runs with different values share nothing. */
+/** The first of ten consecutive ports. Each value has its own database and files. */
 export const PORT_BASE = Number(process.env.E2E_PORT_BASE || 9100);
 
 const ports = Object.fromEntries(
