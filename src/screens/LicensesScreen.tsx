@@ -1,6 +1,6 @@
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import { useState } from 'react';
-import { FlatList } from 'react-native';
+import { FlatList, View } from 'react-native';
 import licenses from '../assets/licenses.json';
 import { AppText } from '../components/common/AppText';
 import { CardListItem } from '../components/common/Card';
@@ -57,9 +57,11 @@ export function LicensesScreen() {
           subtitle={openNotice.license}
           onClose={() => setOpenNotice(null)}
         >
-          <AppText selectable variant="caption">
-            {openNotice.text}
-          </AppText>
+          <View tabIndex={0}>
+            <AppText selectable variant="caption">
+              {openNotice.text}
+            </AppText>
+          </View>
         </ModalSheet>
       )}
     </Screen>

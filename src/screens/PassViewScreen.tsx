@@ -31,7 +31,10 @@ export function PassViewScreen({
           onPress={() => navigation.navigate('PassForm', { passId: pass.id })}
         />
       </ScreenHeader>
-      <ScrollView contentContainerStyle={[screenStyles.content, bottomPadding]}>
+      <ScrollView
+        tabIndex={0}
+        contentContainerStyle={[screenStyles.content, bottomPadding]}
+      >
         <PassDetailCard pass={pass} />
         <Footnote icon={Sun} text="Screen is at full brightness for scanning" />
       </ScrollView>

@@ -58,7 +58,6 @@ export function PrivacyScreen() {
   return (
     <Screen>
       <ScreenHeader title="Privacy" />
-      {/* With no control inside, a hardware keyboard needs the focus here. */}
       <ScrollView
         tabIndex={0}
         contentContainerStyle={[screenStyles.content, bottomPadding]}

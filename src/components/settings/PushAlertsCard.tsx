@@ -8,11 +8,14 @@ import {
 } from '../../hooks/usePermission';
 import { useSetting, useUpdateSettings } from '../../hooks/useSettings';
 import { useTheme } from '../../styles/theme';
-import { SPACING } from '../../styles/tokens';
+import { LIGHT_COLORS, SPACING } from '../../styles/tokens';
 import { Banner } from '../common/Banner';
 import { Card } from '../common/Card';
 import { IconTile } from '../common/IconTile';
 import { ListRow } from '../common/ListRow';
+
+/** Dark enough for the white thumb in both themes. */
+const OFF_TRACK_COLOR = LIGHT_COLORS.textMuted;
 
 export function PushAlertsCard() {
   const { permissions } = useServices();
@@ -41,7 +44,8 @@ export function PushAlertsCard() {
             aria-label="Push alerts"
             value={alertsEnabled && permissionStatus === 'granted'}
             onValueChange={setAlertsEnabled}
-            trackColor={{ false: colors.textMuted, true: colors.accent }}
+            trackColor={{ false: OFF_TRACK_COLOR, true: colors.accent }}
+            ios_backgroundColor={OFF_TRACK_COLOR}
             thumbColor={colors.onImage}
             hitSlop={SPACING.md}
           />

@@ -101,5 +101,5 @@ const styles = StyleSheet.create({
     letterSpacing: 3,
     color: BAR_COLOR,
   },
-  longNumber: { fontSize: 17, letterSpacing: 0.5 },
+  longNumber: { fontSize: 16, letterSpacing: 0 },
 });

@@ -30,6 +30,11 @@ export function PassDetailCard({ pass }: { pass: Pass }) {
         isExpired={isExpired}
         style={{ minHeight: Math.round(height * ARTWORK_HEIGHT_RATIO) }}
       >
+        {isExpired && (
+          <View style={styles.badge}>
+            <Badge label="Expired" tone="closure" />
+          </View>
+        )}
         <ArtworkCaption>
           <AppText variant="label" color="onImage" maxFontSizeMultiplier={1.4}>
             Annual Pass
@@ -50,16 +55,13 @@ export function PassDetailCard({ pass }: { pass: Pass }) {
         availableWidth={width - left - right - HORIZONTAL_INSET}
       />
       <Divider />
-      <View style={styles.footer}>
-        <View accessible style={styles.expiry}>
-          <AppText variant="caption" color="textMuted">
-            {isExpired ? 'Was valid through' : 'Valid through'}
-          </AppText>
-          <AppText variant="figure">
-            {formatFullDate(pass.expiry, 'long')}
-          </AppText>
-        </View>
-        {isExpired && <Badge label="Expired" tone="closure" />}
+      <View accessible style={styles.expiry}>
+        <AppText variant="caption" color="textMuted">
+          {isExpired ? 'Was valid through' : 'Valid through'}
+        </AppText>
+        <AppText variant="figure">
+          {formatFullDate(pass.expiry, 'long')}
+        </AppText>
       </View>
     </Card>
   );
@@ -67,12 +69,11 @@ export function PassDetailCard({ pass }: { pass: Pass }) {
 
 const styles = StyleSheet.create({
   card: { borderRadius: RADII.hero },
-  footer: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    gap: SPACING.sm,
-    padding: SPACING.lg,
+  badge: {
+    position: 'absolute',
+    top: SPACING.md,
+    right: SPACING.md,
+    zIndex: 1,
   },
-  expiry: { flexShrink: 1, gap: 2 },
+  expiry: { gap: 2, padding: SPACING.lg },
 });

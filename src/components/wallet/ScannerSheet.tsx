@@ -50,7 +50,6 @@ export function ScannerSheet({ onClose, ...scannerProps }: ScannerSheetProps) {
             <IconButton
               icon={isTorchOn ? FlashlightOff : Flashlight}
               label={isTorchOn ? 'Turn flashlight off' : 'Turn flashlight on'}
-              variant="floating"
               onPress={() => setIsTorchOn(!isTorchOn)}
             />
           </View>
