@@ -121,13 +121,11 @@ test('a blank coordinate is an error on its field, and is not saved as 0', async
 test('a file that is no image is refused on the image field', async ({
   page,
 }) => {
-  await page
-    .getByLabel('Image file')
-    .setInputFiles({
-      name: 'photo.jpg',
-      mimeType: 'image/jpeg',
-      buffer: Buffer.from('text'),
-    });
+  await page.getByLabel('Image file').setInputFiles({
+    name: 'photo.jpg',
+    mimeType: 'image/jpeg',
+    buffer: Buffer.from('text'),
+  });
 
   await expect(
     page.getByRole('group', { name: 'Image', exact: true }),

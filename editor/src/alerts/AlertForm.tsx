@@ -6,6 +6,7 @@ import {
   TextInput,
   Title,
 } from '@mantine/core';
+import { CircleCheck, Info } from 'lucide-react';
 import { useRef, useState } from 'react';
 import { useNavigate, useSearchParams } from 'react-router';
 
@@ -21,6 +22,7 @@ import { useRecordEditor } from '../forms/useRecordEditor';
 import { createOptions } from '../forms/values';
 import { PushAudience } from '../push/PushAudience';
 import { PushDeliveryCounts } from '../push/PushDeliveryCounts';
+import { Age } from '../time/Age';
 import { formatInstant, formatTimeZone } from '../time/zonedTime';
 import { AlertPreview } from './AlertPreview';
 import {
@@ -29,6 +31,7 @@ import {
   getAlertValues,
   getExpiry,
   validateAlert,
+  type AlertGroup,
   type AlertValues,
 } from './alertValues';
 import { EndAlertButton } from './EndAlertButton';
@@ -50,6 +53,18 @@ function describeEnd(
   );
   const lastMinute = new Date(expiryMs - 60_000).toISOString();
   return `Shown through ${formatInstant(lastMinute, timeZone)}, ${formatTimeZone(timeZone)}.`;
+}
+
+function AlertStatus({ alert }: { alert: AlertGroup }) {
+  return alert.isActive ? (
+    <Alert icon={<CircleCheck />} role="note" py="sm">
+      Showing in the app · <Age instant={alert.postedAt} />
+    </Alert>
+  ) : (
+    <Alert color="info" icon={<Info />} role="note" py="sm">
+      This alert has ended. To show it again, give it a later end.
+    </Alert>
+  );
 }
 
 export function AlertForm({ record }: RecordProps<'alerts'>) {
@@ -74,6 +89,8 @@ export function AlertForm({ record }: RecordProps<'alerts'>) {
       }),
     }),
     validate: validateAlert,
+    // A new alert's page shows how its push is going.
+    getNextPath: ({ id }) => (record ? '/alerts' : `/alerts/${id}`),
     successMessage: record ? 'Alert saved.' : 'Alert posted.',
   });
   const { form } = editor;
@@ -134,11 +151,7 @@ export function AlertForm({ record }: RecordProps<'alerts'>) {
         submitLabel={record ? 'Save' : 'Post alert'}
         aside={aside}
       >
-        {record?.isActive === false && (
-          <Alert color="info" role="note">
-            This alert has ended. To show it again, give it a later end.
-          </Alert>
-        )}
+        {record && <AlertStatus alert={record} />}
         <PropertiesField
           propertyIds={values.propertyIds}
           onChange={changeProperties}
@@ -169,6 +182,7 @@ export function AlertForm({ record }: RecordProps<'alerts'>) {
           <TextInput
             type="datetime-local"
             label="End time"
+            autoFocus={form.isDirty('endMode')}
             description={formatTimeZone(timeZone)}
             {...form.getInputProps('expiresAt')}
           />

@@ -1,5 +1,7 @@
-import { Button, Group, Modal, Stack } from '@mantine/core';
+import { Button, Group, Stack } from '@mantine/core';
 import type { ReactNode } from 'react';
+
+import { Dialog } from './Dialog';
 
 interface Props {
   title: string;
@@ -23,7 +25,7 @@ export function ConfirmModal({
   children,
 }: Props) {
   return (
-    <Modal opened title={title} onClose={onCancel} withCloseButton={false}>
+    <Dialog title={title} onClose={onCancel} withCloseButton={false}>
       <Stack>
         {children}
         <Group justify="flex-end" gap="xs">
@@ -40,6 +42,6 @@ export function ConfirmModal({
           </Button>
         </Group>
       </Stack>
-    </Modal>
+    </Dialog>
   );
 }

@@ -49,8 +49,8 @@ const FILTERS = [
   {
     name: 'status',
     label: 'When',
-    emptyLabel: 'All events',
-    options: createOptions({ upcoming: 'Upcoming', past: 'Past' }),
+    emptyLabel: 'Upcoming',
+    options: createOptions({ past: 'Past' }),
   },
 ];
 
@@ -63,11 +63,12 @@ export function EventsPage() {
         label="events"
         columns={COLUMNS}
         filters={FILTERS}
-        defaultOrder={{ sort: 'start', direction: 'desc' }}
+        defaultOrder={{ sort: 'start', direction: 'asc' }}
+        baseQuery={{ status: 'upcoming' }}
         emptyMessage={
           <EmptyMessage
             icon={CalendarDays}
-            title="No events yet"
+            title="No upcoming events"
             description="List guided walks, festivals and programs for visitors."
           >
             {addButton}

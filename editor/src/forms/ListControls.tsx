@@ -43,6 +43,8 @@ export function RemoveItemButton({ label, onRemove, isDisabled }: RemoveProps) {
       aria-label={`Remove ${label.toLowerCase()}`}
       onClick={onRemove}
       disabled={isDisabled}
+      bg={isDisabled ? 'transparent' : undefined}
+      opacity={isDisabled ? 0.4 : 1}
     >
       <Trash2 size={18} />
     </ActionIcon>

@@ -15,11 +15,11 @@
 }
 
 .actionBar[data-floating] {
-  bottom: var(--mantine-spacing-xs);
   padding-inline: var(--mantine-spacing-md);
   border: 1px solid var(--color-border);
-  border-radius: var(--mantine-radius-lg);
-  box-shadow: var(--mantine-shadow-md);
+  border-bottom: 0;
+  border-radius: var(--mantine-radius-lg) var(--mantine-radius-lg) 0 0;
+  box-shadow: 0 -4px 16px rgb(0 0 0 / 8%);
 }
 
 @media (min-width: 75em) {

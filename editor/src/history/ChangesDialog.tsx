@@ -1,8 +1,9 @@
-import { Image, Modal, Paper, SimpleGrid, Stack, Text } from '@mantine/core';
+import { Image, Paper, SimpleGrid, Stack, Text } from '@mantine/core';
 
 import type { Schemas } from '../api/client';
 import { useReferenceData } from '../api/ReferenceData';
 import { useAllRecords } from '../api/useAllRecords';
+import { Dialog } from '../components/Dialog';
 import { formatFieldName } from '../forms/fieldLabels';
 import { formatInstant, formatTimeZone } from '../time/zonedTime';
 import { formatValueLines, type FormatContext } from './formatChange';
@@ -70,7 +71,7 @@ export function ChangesDialog({ entry, onClose }: Props) {
   };
   const isDeletion = entry.action === 'deleted';
   return (
-    <Modal opened onClose={onClose} title={entry.recordLabel} size="xl">
+    <Dialog onClose={onClose} title={entry.recordLabel} size="xl">
       <Stack>
         <Text size="sm" c="dimmed">
           {isDeletion ? 'Deleted' : 'Changed'} by {entry.authorName} on{' '}
@@ -101,6 +102,6 @@ export function ChangesDialog({ entry, onClose }: Props) {
           </div>
         ))}
       </Stack>
-    </Modal>
+    </Dialog>
   );
 }

@@ -119,7 +119,7 @@ export function HistoryPage() {
         label="changes"
         columns={COLUMNS}
         filters={FILTERS}
-        fixedQuery={{ recordId }}
+        baseQuery={{ recordId }}
         defaultOrder={{ sort: 'changedAt', direction: 'desc' }}
         emptyMessage={
           <EmptyMessage

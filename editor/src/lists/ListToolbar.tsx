@@ -10,7 +10,7 @@ export interface ListFilter {
   /** The query parameter. */
   name: string;
   label: string;
-  /** The option that applies no filter. */
+  /** The option that leaves the parameter out of the URL. */
   emptyLabel: string;
   options: { value: string; label: string }[];
 }

@@ -31,8 +31,8 @@ interface Props<Kind extends ListKind> {
   columns: ListColumn<Kind>[];
   defaultOrder: ListOrder<SortKey<Kind>>;
   filters?: ListFilter[];
-  /** Query parameters that the editor cannot change. */
-  fixedQuery?: ListQuery<Kind>;
+  /** Query parameters that apply unless a filter replaces them. */
+  baseQuery?: ListQuery<Kind>;
   /** Shown when there are no records at all. */
   emptyMessage: ReactNode;
 }
@@ -44,7 +44,7 @@ export function RecordList<Kind extends ListKind>({
   columns,
   defaultOrder,
   filters = [],
-  fixedQuery,
+  baseQuery,
   emptyMessage,
 }: Props<Kind>) {
   const state = useListState(
@@ -57,8 +57,8 @@ export function RecordList<Kind extends ListKind>({
     filters.some(filter => filter.name === name),
   );
   const listQuery = {
+    ...baseQuery,
     ...Object.fromEntries(activeFilters),
-    ...fixedQuery,
     ...order,
     search,
     page,
@@ -118,14 +118,6 @@ export function RecordList<Kind extends ListKind>({
                   total={Math.ceil(total / PAGE_SIZE)}
                   value={page}
                   onChange={newPage => updateParams({ page: String(newPage) })}
-                  getControlProps={control => ({
-                    'aria-label': `Go to the ${control} page`,
-                  })}
-                  size={44}
-                  gap={4}
-                  radius="xl"
-                  siblings={0}
-                  hideWithOnePage
                 />
               </Group>
             </>

@@ -13,6 +13,8 @@ interface Props {
   name: string;
   position: LatLng;
   variant?: keyof typeof MARKER_STYLES;
+  /** Replaces the color of `variant`. */
+  color?: string;
   onClick?: () => void;
 }
 
@@ -20,14 +22,20 @@ export function PointMarker({
   name,
   position,
   variant = 'normal',
+  color,
   onClick,
 }: Props) {
-  const { radius, ...style } = MARKER_STYLES[variant];
+  const { radius, weight, fillColor } = MARKER_STYLES[variant];
   return (
     <CircleMarker
       center={[position.lat, position.lng]}
       radius={radius}
-      pathOptions={{ ...style, color: COLORS.surface, fillOpacity: 1 }}
+      pathOptions={{
+        weight,
+        fillColor: color ?? fillColor,
+        color: COLORS.surface,
+        fillOpacity: 1,
+      }}
       eventHandlers={onClick && { click: onClick }}
     >
       <Tooltip direction="top">{name}</Tooltip>

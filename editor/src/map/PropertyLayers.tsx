@@ -1,6 +1,8 @@
 import type { LatLngTuple } from 'leaflet';
+import { memo } from 'react';
 
 import type { PropertyMap } from '../../../src/domain/content';
+import { FEATURE_COLORS } from '../../../src/styles/mapSymbols';
 import { PointMarker } from './PointMarker';
 import { getPoints } from './position';
 import { getSegmentLines, TrailLine } from './TrailLine';
@@ -23,7 +25,7 @@ interface Props {
   onOpen?: (path: string) => void;
 }
 
-export function PropertyLayers({ map, hiddenId, onOpen }: Props) {
+function Layers({ map, hiddenId, onOpen }: Props) {
   const isShown = ({ id }: { id: string }) => id !== hiddenId;
   return (
     <>
@@ -38,6 +40,7 @@ export function PropertyLayers({ map, hiddenId, onOpen }: Props) {
       ))}
       {map.mapFeatures.filter(isShown).map(feature => (
         <PointMarker
+          color={FEATURE_COLORS[feature.kind]}
           key={feature.id}
           name={feature.name}
           position={feature}
@@ -47,3 +50,6 @@ export function PropertyLayers({ map, hiddenId, onOpen }: Props) {
     </>
   );
 }
+
+/** Memoized, because a form re-renders on every keystroke. */
+export const PropertyLayers = memo(Layers);

@@ -53,7 +53,7 @@ export function MapFeatureList({ propertyId }: Props) {
         column => !propertyId || column !== PROPERTY_COLUMN,
       )}
       defaultOrder={{ sort: 'name', direction: 'asc' }}
-      fixedQuery={{ propertyId }}
+      baseQuery={{ propertyId }}
       emptyMessage={
         <EmptyMessage
           icon={MapPin}

@@ -56,11 +56,7 @@ export function SpotlightSection({
           ? undefined
           : 'No event is in the spotlight, so the app hides that card.'
       }
-      action={
-        <SectionLink to="/events?status=upcoming&sort=start">
-          Choose an event
-        </SectionLink>
-      }
+      action={<SectionLink to="/events">Choose an event</SectionLink>}
     >
       {event && (
         <OverviewRow

@@ -3,9 +3,11 @@ import { useMemo } from 'react';
 
 import type { Property } from '../../../src/domain/content';
 import { useReferenceData } from '../api/ReferenceData';
+import { usePropertyMap } from '../api/usePropertyMap';
 import { Section } from '../components/Section';
 import { getPoints } from '../map/position';
 import { PositionField } from '../map/PositionField';
+import { getPropertyMapPoints, PropertyLayers } from '../map/PropertyLayers';
 import { PropertyMarkers } from '../map/PropertyMarkers';
 import type { PropertySectionProps } from './propertyValues';
 
@@ -22,6 +24,12 @@ export function LocationSection({
     [properties, property?.id],
   );
   const neighbors = properties.filter(other => other.regionId === regionId);
+  const map = usePropertyMap(property?.id).data;
+  const mapPoints = useMemo(
+    () => (map ? getPropertyMapPoints(map) : []),
+    [map],
+  );
+  const landmarks = neighbors.length > 0 ? neighbors : properties;
   // The browser's list lacks some valid names, such as "UTC".
   const timeZones = [...new Set([config.timeZone, timeZone, ...TIME_ZONES])];
   return (
@@ -30,12 +38,17 @@ export function LocationSection({
       description="Directions lead here, so mark the main entrance. Gray dots are other properties."
     >
       <PositionField
-        key={regionId}
+        key={property ? map?.propertyId : regionId}
         lat={form.getInputProps('lat')}
         lng={form.getInputProps('lng')}
-        points={getPoints(neighbors.length > 0 ? neighbors : properties)}
+        points={
+          property
+            ? getPoints([property]).concat(mapPoints)
+            : getPoints(landmarks)
+        }
       >
         <PropertyMarkers properties={others} />
+        {map && <PropertyLayers map={map} />}
       </PositionField>
       <NativeSelect
         label="Time zone"

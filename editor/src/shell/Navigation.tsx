@@ -15,7 +15,7 @@ import {
 } from 'lucide-react';
 import { Link, useLocation } from 'react-router';
 
-import { api } from '../api/client';
+import { fetchClient } from '../api/client';
 import { useCurrentUser } from '../auth/currentUser';
 import { notifyError } from '../components/notify';
 import classes from './Shell.module.css';
@@ -38,14 +38,15 @@ const ITEMS = [
   { label: 'Staff', Icon: Users, segments: ['staff'], isAdminOnly: true },
 ];
 
+async function signOut() {
+  await fetchClient.DELETE('/admin/auth/login');
+  // A full load drops everything that the page holds in memory.
+  window.location.assign(import.meta.env.BASE_URL);
+}
+
 export function Navigation({ onNavigate }: { onNavigate: () => void }) {
   const user = useCurrentUser();
   const [, currentSegment = ''] = useLocation().pathname.split('/');
-  const signOut = api.useMutation('delete', '/admin/auth/login', {
-    // A full load drops everything that the page holds in memory.
-    onSuccess: () => window.location.assign(import.meta.env.BASE_URL),
-    onError: notifyError,
-  });
   const items = ITEMS.filter(
     item => !item.isAdminOnly || user.role === 'admin',
   );
@@ -82,8 +83,8 @@ export function Navigation({ onNavigate }: { onNavigate: () => void }) {
         <ActionIcon
           aria-label="Sign out"
           title="Sign out"
-          loading={signOut.isPending}
-          onClick={() => signOut.mutate({})}
+
+          onClick={() => signOut().catch(notifyError)}
         >
           <LogOut size={20} />
         </ActionIcon>

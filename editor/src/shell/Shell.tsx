@@ -1,5 +1,6 @@
-import { AppShell, Box, Burger, Group } from '@mantine/core';
-import { useDisclosure } from '@mantine/hooks';
+import { Alert, AppShell, Box, Burger, Group } from '@mantine/core';
+import { useDisclosure, useNetwork } from '@mantine/hooks';
+import { WifiOff } from 'lucide-react';
 import { Suspense } from 'react';
 import { Outlet, ScrollRestoration } from 'react-router';
 
@@ -11,6 +12,7 @@ import classes from './Shell.module.css';
 
 export function Shell() {
   const [isMenuOpen, menu] = useDisclosure();
+  const { online } = useNetwork();
   return (
     <AppShell
       header={{ height: { base: 56, sm: 0 } }}
@@ -49,6 +51,12 @@ export function Shell() {
       </AppShell.Navbar>
       <AppShell.Main>
         <Box maw="76rem">
+          {!online && (
+            <Alert color="warning" icon={<WifiOff />} mb="md">
+              You’re offline. What you see may be out of date, and nothing can
+              be saved until you reconnect.
+            </Alert>
+          )}
           <ReferenceDataProvider>
             <Suspense fallback={<LoadingCard />}>
               <Outlet />

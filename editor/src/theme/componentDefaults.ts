@@ -72,6 +72,18 @@ export const COMPONENT_DEFAULTS: MantineThemeComponents = {
       closeButtonProps: { 'aria-label': 'Dismiss' },
     },
   },
+  Pagination: {
+    defaultProps: {
+      size: MIN_TOUCH_SIZE,
+      gap: 4,
+      radius: 'xl',
+      siblings: 0,
+      hideWithOnePage: true,
+      getControlProps: (control: string) => ({
+        'aria-label': `Go to the ${control} page`,
+      }),
+    },
+  },
   Pill: { classNames: { root: classes.pill } },
   SegmentedControl: {
     defaultProps: { size: 'md', fullWidth: true, withItemsBorders: false },

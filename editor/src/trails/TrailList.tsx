@@ -64,7 +64,7 @@ export function TrailList({ propertyId }: Props) {
         column => !propertyId || column !== PROPERTY_COLUMN,
       )}
       defaultOrder={{ sort: 'name', direction: 'asc' }}
-      fixedQuery={{ propertyId }}
+      baseQuery={{ propertyId }}
       emptyMessage={
         <EmptyMessage
           icon={Footprints}

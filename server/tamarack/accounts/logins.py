@@ -30,16 +30,17 @@ def authenticate_user(session: Session, credentials: Credentials, address: str) 
     subject = f"{credentials.email} {address}"
     FAILED_LOGIN_LIMIT.count_attempt(subject)
     user = find_active_user(session, credentials.email)
-    verified_hash = user.password_hash if user else None
-    if not verify_password(credentials.password, verified_hash) or user is None:
-        return None
-    # The account may have changed during the slow verification. Locking it earlier would
-    # make parallel attempts slower for an existing address than for an unknown one.
-    session.refresh(user, with_for_update=True)
-    if user.password_hash != verified_hash or not user.is_active:
+    password_hash = user.password_hash if user else None
+    if not verify_password(credentials.password, password_hash):
         return None
     FAILED_LOGIN_LIMIT.clear_attempts(session, subject)
-    return user
+    # The account may have changed during the slow verification. Locking it earlier would
+    # make parallel attempts slower for an existing address than for an unknown one.
+    return session.scalar(
+        select(User)
+        .where(User.email == credentials.email, User.password_hash == password_hash, User.is_active)
+        .with_for_update()
+    )
 
 
 def create_login(session: Session, user: User) -> str:
