@@ -8,6 +8,7 @@ from functools import cache
 from typing import Annotated, Any, ClassVar
 
 import orjson
+import psycopg
 from fastapi import Depends, Request
 from sqlalchemy import (
     URL,
@@ -15,6 +16,7 @@ from sqlalchemy import (
     Double,
     Engine,
     Enum,
+    ExceptionContext,
     MetaData,
     Text,
     create_engine,
@@ -64,6 +66,17 @@ def set_utc_time_zone(connection: DBAPIConnection, _: ConnectionPoolEntry) -> No
     """
     connection.cursor().execute("SET TIME ZONE 'UTC'")
     connection.commit()
+
+
+@event.listens_for(Engine, "handle_error")
+def remove_row_values(context: ExceptionContext) -> None:
+    """Keep only PostgreSQL's primary message, because exceptions get logged.
+
+    Its DETAIL and CONTEXT lines quote rows, which hold push tokens and password hashes.
+    """
+    error, wrapper = context.original_exception, context.sqlalchemy_exception
+    if wrapper and isinstance(error, psycopg.Error) and error.diag.message_primary:
+        error.args = wrapper.args = (error.diag.message_primary,)
 
 
 def get_database_url() -> URL:
