@@ -1,6 +1,7 @@
 """Assembles the FastAPI application."""
 
 import asyncio
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager, suppress
 from importlib.metadata import version
@@ -87,4 +88,12 @@ def create_app() -> FastAPI:
     if (console_directory / "index.html").is_file():
         app.frontend(CONSOLE_PREFIX, directory=console_directory, fallback="index.html")
         app.add_api_route("/", redirect_to_console, include_in_schema=False)
+    return app
+
+
+def create_process_app() -> FastAPI:
+    """Return `create_app()` for a process that serves it until it exits."""
+    app = create_app()
+    # Every full collection would otherwise scan all imported modules while requests wait.
+    gc.freeze()
     return app

@@ -5,7 +5,6 @@ import sys
 from typing import Annotated
 
 import typer
-import uvicorn
 from psycopg.errors import UndefinedTable
 from pydantic import ValidationError
 from sqlalchemy.exc import OperationalError, ProgrammingError
@@ -15,7 +14,6 @@ from tamarack.exports.commands import commands as exports_commands
 from tamarack.imports.commands import commands as imports_commands
 from tamarack.logs import LOG_CONFIG
 from tamarack.mail.settings import get_mail_settings
-from tamarack.migrate import migrate_database
 from tamarack.push.commands import commands as push_commands
 from tamarack.push.settings import get_push_settings
 from tamarack.settings import get_settings
@@ -33,6 +31,9 @@ for commands in (push_commands, accounts_commands, imports_commands, exports_com
 @app.command("migrate")
 def run_migrations() -> None:
     """Bring the database at DATABASE_URL up to date."""
+    # Alembic and uvicorn are slow to import, and each serves one command.
+    from tamarack.migrate import migrate_database
+
     migrate_database()
     typer.echo("The database is up to date.")
 
@@ -44,12 +45,14 @@ def run_server(
     workers: Annotated[int, typer.Option(min=1, help="The number of processes.")] = 1,
 ) -> None:
     """Serve the API and the console."""
+    import uvicorn
+
     # Report invalid settings once, before any worker process starts.
     get_settings()
     get_mail_settings()
     get_push_settings()
     uvicorn.run(
-        "tamarack.app:create_app",
+        "tamarack.app:create_process_app",
         factory=True,
         host=host,
         port=port,

@@ -102,6 +102,10 @@ function findClosedNote(
   return candidates.find(rule => rule.closedNote)?.closedNote ?? null;
 }
 
+function isActiveClosure(alert: Alert, now: Date): boolean {
+  return alert.closesProperty && isAlertActive(alert, now);
+}
+
 /** A whole-property closure wins, then a dated exception, then the rules. */
 export function getOpenStatus(
   property: ScheduledProperty & Pick<Property, 'id'>,
@@ -110,10 +114,7 @@ export function getOpenStatus(
 ): OpenStatus {
   const { date: today, minuteOfDay } = getLocalTime(now, property.timeZone);
   const closure = alerts.find(
-    alert =>
-      alert.closesProperty &&
-      alert.propertyId === property.id &&
-      isAlertActive(alert, now),
+    alert => alert.propertyId === property.id && isActiveClosure(alert, now),
   );
   if (closure) {
     return {
@@ -142,4 +143,38 @@ export function getOpenStatus(
     note: exception ? exception.note || null : findClosedNote(property, today),
     isClosedByAlert: false,
   };
+}
+
+function isWithinHours(property: ScheduledProperty, now: Date): boolean {
+  const { date: today, minuteOfDay } = getLocalTime(now, property.timeZone);
+  const containsNow = ({ open, close }: Interval) =>
+    open.minutes <= minuteOfDay && minuteOfDay < close.minutes;
+  const { isPosted, intervals } = getDaySchedule(property, today);
+  return (
+    intervals.some(containsNow) ||
+    (isPosted && getShiftedIntervals(property, today, -1).some(containsNow))
+  );
+}
+
+/**
+ * Returns the ids of the properties whose state is `open`. Unlike
+ * `getOpenStatus`, it does not search up to a year for the next change.
+ */
+export function getOpenPropertyIds(
+  properties: readonly Property[],
+  alerts: readonly Alert[],
+  now: Date,
+): Set<string> {
+  const closedIds = new Set(
+    alerts
+      .filter(alert => isActiveClosure(alert, now))
+      .map(alert => alert.propertyId),
+  );
+  return new Set(
+    properties
+      .filter(
+        property => !closedIds.has(property.id) && isWithinHours(property, now),
+      )
+      .map(property => property.id),
+  );
 }

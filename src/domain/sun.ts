@@ -5,6 +5,7 @@ import {
   MS_PER_MINUTE,
   type CalendarDate,
 } from './calendar';
+import { memoizeByIdentity } from './collections';
 import type { Property } from './content';
 
 export type SunLocation = Pick<Property, 'lat' | 'lng' | 'timeZone'>;
@@ -14,7 +15,7 @@ export type SunTimes =
   | { kind: 'rises_and_sets'; sunrise: number; sunset: number }
   | { kind: 'always_up' | 'always_down' };
 
-export function getSunTimes(
+function calculateSunTimes(
   { lat, lng, timeZone }: SunLocation,
   date: CalendarDate,
 ): SunTimes {
@@ -34,4 +35,20 @@ export function getSunTimes(
     sunrise: convertToMinutes(sunrise),
     sunset: convertToMinutes(sunset),
   };
+}
+
+const getSunTimesByDate = memoizeByIdentity<
+  SunLocation,
+  Map<CalendarDate, SunTimes>
+>(() => new Map());
+
+/** Cached, because the open status of every property is read each minute. */
+export function getSunTimes(
+  location: SunLocation,
+  date: CalendarDate,
+): SunTimes {
+  const timesByDate = getSunTimesByDate(location);
+  const times = timesByDate.get(date) ?? calculateSunTimes(location, date);
+  timesByDate.set(date, times);
+  return times;
 }

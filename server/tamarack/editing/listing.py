@@ -11,6 +11,7 @@ from sqlalchemy import (
     SQLColumnExpression,
     Text,
     and_,
+    any_,
     case,
     func,
     literal,
@@ -78,8 +79,17 @@ def fetch_page(
         sort_key = func.lower(sort_key)
     # The id makes the order total, so that no row repeats on two pages.
     order = [key.desc() if query.direction == "desc" else key for key in (sort_key, model.id)]
-    page = statement.order_by(*order).limit(query.page_size)
-    items = session.scalars(page.offset((query.page - 1) * query.page_size)).all()
+    # Paging the ids alone keeps whole rows and their subqueries out of the sort and the offset.
+    page_ids = (
+        statement.with_only_columns(model.id, maintain_column_froms=True)
+        .order_by(*order)
+        .limit(query.page_size)
+        .offset((query.page - 1) * query.page_size)
+        .correlate(None)
+    )
+    # As an array, the ids are computed once whatever the plan.
+    is_on_page = model.id == any_(func.array(page_ids.scalar_subquery()))
+    items = session.scalars(statement.where(is_on_page).order_by(*order)).all()
     total = session.execute(statement.with_only_columns(func.count(model.id))).scalar_one()
     return RecordPage(items, total)
 

@@ -36,7 +36,7 @@ def list_properties(session: Session, query: PropertyQuery) -> RecordPage[Proper
 def list_property_options(session: Session) -> list[PropertyOption]:
     columns = [getattr(Property, name) for name in PropertyOption.model_fields]
     rows = session.execute(select(*columns).order_by(func.lower(Property.name), Property.id))
-    return [PropertyOption.model_validate(row) for row in rows]
+    return [PropertyOption(**row) for row in rows.mappings()]
 
 
 def save_property(writer: ContentWriter, record: Property, body: PropertyInput) -> Property:
