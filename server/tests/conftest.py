@@ -2,6 +2,7 @@
 
 import os
 import secrets
+import threading
 
 import pytest
 from fastapi.testclient import TestClient
@@ -14,6 +15,7 @@ from tamarack.content.revisions import begin_revision, log_revision
 from tamarack.database import Base, get_database_url, get_engine
 from tamarack.migrate import migrate_database
 from tamarack.settings import get_settings
+from tests.database_proxy import DatabaseProxy
 from tests.factories import EDITOR
 
 
@@ -90,3 +92,15 @@ def editor_client(signed_in_app):
     """A client whose `CurrentUser` is `EDITOR`, which has no row in the database."""
     with TestClient(signed_in_app, base_url="https://testserver") as client:
         yield client
+
+
+@pytest.fixture
+def database_proxy():
+    """A loopback proxy to the test database. Give its `database_url` to a subprocess."""
+    with get_engine().connect() as connection:
+        info = connection.connection.driver_connection.info
+        proxy = DatabaseProxy(info.host, info.port)
+    with proxy:
+        threading.Thread(target=proxy.serve_forever, daemon=True).start()
+        yield proxy
+        proxy.shutdown()
