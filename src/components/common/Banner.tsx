@@ -48,6 +48,7 @@ const useStyles = createThemedStyles(colors =>
     banner: {
       minHeight: MIN_TOUCH_SIZE,
       flexDirection: 'row',
+      flexWrap: 'wrap',
       alignItems: 'center',
       gap: 10,
       paddingHorizontal: SPACING.md,
@@ -56,6 +57,7 @@ const useStyles = createThemedStyles(colors =>
       backgroundColor: colors.surfaceMuted,
     },
     floating: { backgroundColor: colors.surface, boxShadow: FLOATING_SHADOW },
-    message: { flex: 1 },
+    // With large text the action wraps, before a word of the message breaks.
+    message: { flexGrow: 1, flexBasis: 96 },
   }),
 );
