@@ -1,7 +1,6 @@
 import { useMemo, useState } from 'react';
-import { groupBy } from '../domain/collections';
 import type { Property, PropertyType } from '../domain/content';
-import { getOpenStatus } from '../domain/hours';
+import { getOpenPropertyIds } from '../domain/hours';
 import { searchProperties } from '../domain/search';
 import { useCollection } from './useCatalog';
 import { useNow } from './useDevice';
@@ -39,16 +38,10 @@ function useOpenPropertyIds(
   const properties = useCollection('properties');
   const alerts = useCollection('alerts');
   const now = useNow();
-  return useMemo(() => {
-    if (!isEnabled) {
-      return undefined;
-    }
-    const alertsByProperty = groupBy(alerts, alert => alert.propertyId);
-    const isOpen = (property: Property) =>
-      getOpenStatus(property, alertsByProperty.get(property.id) ?? [], now)
-        .state === 'open';
-    return new Set(properties.filter(isOpen).map(property => property.id));
-  }, [isEnabled, properties, alerts, now]);
+  return useMemo(
+    () => (isEnabled ? getOpenPropertyIds(properties, alerts, now) : undefined),
+    [isEnabled, properties, alerts, now],
+  );
 }
 
 export function useExplore(): Explore {
