@@ -1,6 +1,6 @@
 import { Button, Card, Checkbox, Group, Loader, Text } from '@mantine/core';
 
-import { formatCount } from './counts';
+import { formatCount } from '../../../src/domain/labels';
 import classes from './imports.module.css';
 import type { ImportReport } from './useImportJob';
 

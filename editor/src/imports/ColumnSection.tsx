@@ -1,9 +1,9 @@
-import { Button, MultiSelect, NativeSelect } from '@mantine/core';
+import { Button, MultiSelect, NativeSelect, Text } from '@mantine/core';
 import { useState } from 'react';
 
+import { formatCount } from '../../../src/domain/labels';
 import type { Schemas } from '../api/client';
 import { Section } from '../components/Section';
-import { formatCount } from './counts';
 import classes from './imports.module.css';
 import type { OptionsProps } from './useImportJob';
 
@@ -33,6 +33,11 @@ export function ColumnSection({ report, options, onChange }: OptionsProps) {
   const yesNoHeaders = report.columns
     .filter(column => column.isYesNo)
     .map(column => column.header);
+  const usedHeaders = [
+    ...report.fields.map(field => field.header),
+    ...report.amenityColumns,
+  ];
+  const unusedHeaders = headers.filter(header => !usedHeaders.includes(header));
 
   return (
     <Section title="Columns" description="Check which column fills each field.">
@@ -75,6 +80,11 @@ export function ColumnSection({ report, options, onChange }: OptionsProps) {
           value={options.amenityColumns ?? report.amenityColumns}
           onChange={amenityColumns => onChange({ amenityColumns })}
         />
+      )}
+      {unusedHeaders.length > 0 && (
+        <Text size="xs" c="dimmed">
+          Not imported: {unusedHeaders.join(', ')}
+        </Text>
       )}
     </Section>
   );

@@ -44,7 +44,7 @@ export function ImportJobView({ job, pollError, onClose }: Props) {
         <ProgressCard
           job={job}
           title="Importing"
-          description="Visitors see everything at once when it finishes. It goes on if you leave this page."
+          description="Visitors see everything at once when it finishes. It continues if you leave this page."
         />
       );
     }

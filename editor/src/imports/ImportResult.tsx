@@ -1,4 +1,4 @@
-import { Button, Card, Stack } from '@mantine/core';
+import { Button, Card, Group, Stack } from '@mantine/core';
 import { useQueryClient } from '@tanstack/react-query';
 import { CircleCheck } from 'lucide-react';
 import { useEffect } from 'react';
@@ -34,12 +34,14 @@ export function ImportResult({ kind, report, onClose }: Props) {
               title="Import complete"
               description={`${report.summary}. Visitors get the changes now.`}
             >
-              <Button component={Link} to={KINDS[kind].listPath}>
-                View {KINDS[kind].label.toLowerCase()}
-              </Button>
-              <Button variant="default" onClick={onClose}>
-                Import another file
-              </Button>
+              <Group justify="center" gap="sm">
+                <Button component={Link} to={KINDS[kind].listPath}>
+                  View {KINDS[kind].label.toLowerCase()}
+                </Button>
+                <Button variant="default" onClick={onClose}>
+                  Import another file
+                </Button>
+              </Group>
             </EmptyMessage>
           </div>
           <CountTiles counts={report.counts} rejectedLabel="Skipped" />

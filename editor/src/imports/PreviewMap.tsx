@@ -4,20 +4,25 @@ import { CircleMarker, Polyline, Tooltip } from 'react-leaflet';
 
 import { LIGHT_COLORS } from '../../../src/styles/tokens';
 import type { Schemas } from '../api/client';
+import { useReferenceData } from '../api/ReferenceData';
 import { BaseMap } from '../map/BaseMap';
-import { getSegmentLines } from '../map/TrailLine';
 import { OUTCOMES } from './outcomes';
 
 type PreviewRecord = Schemas['PreviewRecord'];
 
+function toLatLng([lng = 0, lat = 0]: number[]): LatLngTuple {
+  return [lat, lng];
+}
+
 function getLines({ lines, position }: PreviewRecord): LatLngTuple[][] {
-  return getSegmentLines(
-    (position ? [[position]] : lines).map(coordinates => ({ coordinates })),
-  );
+  return (position ? [[position]] : lines).map(line => line.map(toLatLng));
 }
 
 function RecordShape({ record }: { record: PreviewRecord }) {
-  const { label, mapColor, dashArray } = OUTCOMES[record.outcome];
+  const { label, color, dashArray } = OUTCOMES[record.outcome];
+  // Tiles are light in both themes, while an empty map follows the theme.
+  const hasTiles = useReferenceData().config.tileUrl !== null;
+  const mapColor = hasTiles ? LIGHT_COLORS[color] : `var(--color-${color})`;
   const tooltip = (
     <Tooltip sticky>
       {[record.name, record.parentName, label].filter(Boolean).join(' · ')}
@@ -33,10 +38,9 @@ function RecordShape({ record }: { record: PreviewRecord }) {
       </Polyline>
     );
   }
-  const [lng, lat] = record.position;
   return (
     <CircleMarker
-      center={[lat, lng]}
+      center={toLatLng(record.position)}
       radius={6}
       pathOptions={{
         color: LIGHT_COLORS.surface,
@@ -50,12 +54,7 @@ function RecordShape({ record }: { record: PreviewRecord }) {
   );
 }
 
-/** Memoized, because each poll of a running preview renders its parents again. */
-export const PreviewMap = memo(function PreviewMap({
-  records,
-}: {
-  records: PreviewRecord[];
-}) {
+function RecordMap({ records }: { records: PreviewRecord[] }) {
   const points = records.flatMap(getLines).flat();
   if (points.length === 0) {
     return null;
@@ -71,4 +70,7 @@ export const PreviewMap = memo(function PreviewMap({
       ))}
     </BaseMap>
   );
-});
+}
+
+/** Memoized, because each poll of a running preview renders its parents again. */
+export const PreviewMap = memo(RecordMap);

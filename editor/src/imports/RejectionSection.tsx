@@ -1,7 +1,7 @@
 import { Text } from '@mantine/core';
 
+import { formatCount } from '../../../src/domain/labels';
 import { Section } from '../components/Section';
-import { formatCount } from './counts';
 import classes from './imports.module.css';
 import type { ImportReport } from './useImportJob';
 

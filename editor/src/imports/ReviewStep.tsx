@@ -34,11 +34,11 @@ export function ReviewStep({ editor, report }: Props) {
       <ErrorAlert error={editor.applyError} />
       <div className={classes.reviewColumns}>
         <Stack className={classes.preview} aria-busy={isPreviewing}>
-          <PreviewSection report={report} />
           <RejectionSection
             report={report}
             description="Change the settings, fix the file and upload it again, or skip these rows."
           />
+          <PreviewSection report={report} />
         </Stack>
         <Stack>
           <SettingsSection {...formProps} />

@@ -8,9 +8,9 @@ import {
   TextInput,
 } from '@mantine/core';
 
+import { formatCount } from '../../../src/domain/labels';
 import type { Schemas } from '../api/client';
 import { Section } from '../components/Section';
-import { formatCount } from './counts';
 import classes from './imports.module.css';
 import { blurOnEnter } from './SettingsSection';
 import type { OptionsProps } from './useImportJob';
@@ -33,7 +33,12 @@ function ValueField({ mapping, value, target, onChange }: ValueFieldProps) {
     label: value.source,
     description: formatCount(value.rowCount, 'row'),
     placeholder: mapping.fallbackLabel,
-    classNames: { root: classes.mappingRow },
+    classNames: {
+      root: classes.valueRow,
+      label: classes.valueLabel,
+      description: classes.valueCount,
+      wrapper: classes.valueInput,
+    },
   };
   if (mapping.choices.length === 0) {
     return (

@@ -164,6 +164,31 @@
   grid-column: 2;
 }
 
+.valueRow {
+  display: grid;
+  grid-template:
+    'label input'
+    'count input' / minmax(0, 2fr) minmax(0, 3fr);
+  column-gap: var(--mantine-spacing-sm);
+}
+
+.valueRow .valueLabel {
+  grid-area: label;
+  align-self: end;
+  margin: 0;
+}
+
+.valueRow .valueCount {
+  grid-area: count;
+  margin: 0;
+}
+
+.valueRow .valueInput {
+  grid-area: input;
+  align-self: center;
+  margin: 0;
+}
+
 .examples {
   overflow: hidden;
   text-overflow: ellipsis;
@@ -182,6 +207,7 @@
   position: sticky;
   bottom: var(--mantine-spacing-xs);
   z-index: 2;
+  border-color: var(--color-accent);
   box-shadow: var(--mantine-shadow-lg);
 }
 
@@ -191,6 +217,10 @@
 
 .checkboxBody {
   align-items: center;
+}
+
+.checkboxBody input:not(:checked) {
+  border-color: var(--color-textMuted);
 }
 
 .checkboxLabel {

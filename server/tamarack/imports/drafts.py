@@ -43,9 +43,9 @@ def get_stated_values(**values: Any) -> dict[str, Any]:
 
 
 def validate_values(schema: type[ApiModel], values: dict[str, Any]) -> dict[str, Any]:
-    """Apply the rules of the console's forms, and return the column values for `values`."""
+    """Apply the rules of the console's forms, and return every column value."""
     try:
-        column_values = get_column_values(schema.model_validate(values))
+        return get_column_values(schema.model_validate(values))
     except ValidationError as error:
         details = error.errors()[0]
         field_name = to_snake(str(details["loc"][0]))
@@ -53,7 +53,6 @@ def validate_values(schema: type[ApiModel], values: dict[str, Any]) -> dict[str,
         if isinstance(details["input"], str) and details["input"]:
             message = f"{quote(details['input'])}: {message}"
         raise RowError(field_name, message) from error
-    return {name: value for name, value in column_values.items() if name in values}
 
 
 def get_record_id(context: PlanContext, row: Row) -> str | None:

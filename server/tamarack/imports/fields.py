@@ -154,7 +154,9 @@ FIELDS: dict[ImportKind, tuple[ImportField, ...]] = {
             "starts at, begins, when, from, start time",
             True,
         ),
-        ImportField("start_time", "Start time", "start time, begin time, time, times, start, starts, from"),
+        ImportField(
+            "start_time", "Start time", "start time, begin time, time, times, start, starts, from"
+        ),
         ImportField("end", "End", "end date, end, ends, end date time, ends at, until, to"),
         ImportField("end_time", "End time", "end time, finish time, end, ends, to"),
         ImportField("description", "Description", "description, desc, details, summary"),

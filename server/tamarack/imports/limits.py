@@ -1,5 +1,7 @@
 """Size limits of one import file."""
 
+import re
+
 from tamarack.body_limits import MEGABYTE
 from tamarack.imports.errors import FileError
 
@@ -7,6 +9,11 @@ MAX_FILE_MEGABYTES = 250
 MAX_UNZIPPED_MEGABYTES = 500
 MAX_ROWS = 200_000
 MAX_VERTICES = 5_000_000
+
+
+def count_matches(pattern: str, text: str) -> int:
+    """Count items before parsing, which takes over ten times the memory of `text`."""
+    return sum(1 for _ in re.finditer(pattern, text))
 
 
 def check_file_size(byte_count: int) -> None:

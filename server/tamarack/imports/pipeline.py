@@ -27,9 +27,9 @@ from tamarack.imports.readers.source import Source
 from tamarack.imports.report import build_report
 from tamarack.imports.schemas import ImportKind, ImportOptions, ImportReport, ImportStage, Outcome
 from tamarack.imports.selection import select_rows
+from tamarack.imports.staging import publish_changes, stage_changes
 
 MAX_ATTEMPTS = 3
-SAVE_BATCH_SIZE = 2000
 
 PLANNERS: dict[ImportKind, Callable[[PlanContext], list[Change]]] = {
     ImportKind.REGIONS: plan_regions,
@@ -91,22 +91,15 @@ def write_changes(session: Session, plan: Plan, request: ImportRequest, author: 
     changes = [change for change in plan.changes if change.outcome is not Outcome.UNCHANGED]
     if not changes:
         return
-    request.report_progress(ImportStage.SAVING, 0)
+    report_progress = partial(request.report_progress, ImportStage.SAVING)
+    report_progress(0)
+    staged = stage_changes(session, changes, author, report_progress)
     with write_content(session, author) as writer:
         latest = get_latest_revision(session.connection())
-        if (
-            latest.get_changes(plan.revision.collection_revisions)
-            & DEPENDENCIES[request.options.kind]
-        ):
+        changed = latest.get_changes(plan.revision.collection_revisions)
+        if changed & DEPENDENCIES[request.options.kind]:
             raise StalePlanError
-        for count, change in enumerate(changes, start=1):
-            if change.outcome is Outcome.CREATED:
-                writer.create(change.record)
-            else:
-                writer.update(change.record, **change.values)
-            if count % SAVE_BATCH_SIZE == 0:
-                session.flush()
-                request.report_progress(ImportStage.SAVING, count / len(changes))
+        publish_changes(writer, staged)
 
 
 def preview_import(request: ImportRequest) -> ImportReport:

@@ -4,6 +4,7 @@ A PROJ string can name grid files and URLs, so only authority codes and plain WK
 """
 
 import re
+from contextlib import suppress
 from functools import cache
 
 import numpy as np
@@ -21,40 +22,44 @@ set_network_enabled(False)
 WGS_84 = "OGC:CRS84"
 # About 1 cm. Later digits of a transformation differ between versions of PROJ.
 REPROJECTED_DECIMALS = 7
-CRS_CODE = re.compile(r"(?:.*\b(EPSG|ESRI)\b.*?[:/\s])?(\d{4,6})", re.IGNORECASE)
+CRS_CODE = re.compile(r"(?:.*\b(?:EPSG|ESRI)\b.*?[:/\s])?(\d{4,6})", re.IGNORECASE)
 WKT_ROOT_AUTHORITY = re.compile(r'(?:AUTHORITY|ID)\["EPSG", ?"?(\d+)"?\]\]\s*$')
 WKT_FILE_REFERENCE = re.compile(r'=|"PROJ[ 4-]|EXTENSION|FILE|GRID\[|MODEL\[', re.IGNORECASE)
 MAX_CODE_LENGTH = 200
 
 
 @cache
-def parse_crs_code(code: str) -> CRS:
-    """Parse "26918", "EPSG:26918", or its URN or URL form."""
+def find_crs(code: str) -> CRS | None:
+    """Look up "26918", "EPSG:26918", or its URN or URL form."""
     if code.upper().endswith(("CRS84", "WGS84", "WGS 84")):
         return CRS(WGS_84)
-    error = FileError(
-        f"{quote(code)} isn’t a known coordinate system. Enter its code, such as EPSG:26918.", "crs"
-    )
-    match = CRS_CODE.fullmatch(code[:MAX_CODE_LENGTH].strip())
-    if match is None:
-        raise error
-    try:
-        crs = CRS.from_authority((match[1] or "EPSG").upper(), match[2])
-    except ProjError:
-        raise error from None
-    if not (crs.is_geographic or crs.is_projected):
-        raise error
+    if match := CRS_CODE.fullmatch(code[:MAX_CODE_LENGTH].strip()):
+        # Files often label Esri's own codes as EPSG.
+        for authority in ("EPSG", "ESRI"):
+            with suppress(ProjError):
+                return filter_horizontal(CRS.from_authority(authority, match[1]))
+    return None
+
+
+def parse_crs_code(code: str) -> CRS:
+    crs = find_crs(code)
+    if crs is None:
+        message = f"{quote(code)} isn’t a known coordinate system. Use a code such as EPSG:26918."
+        raise FileError(message, "crs")
     return crs
+
+
+def filter_horizontal(crs: CRS) -> CRS | None:
+    return crs if crs.is_geographic or crs.is_projected else None
 
 
 def parse_crs_wkt(wkt: str) -> CRS | None:
     """Return None if `wkt` is unusable, in which case projected rows ask for a code."""
     try:
         if not WKT_FILE_REFERENCE.search(wkt):
-            crs = CRS.from_wkt(wkt)
-            return crs if crs.is_geographic or crs.is_projected else None
+            return filter_horizontal(CRS.from_wkt(wkt))
         authority = WKT_ROOT_AUTHORITY.search(wkt)
-        return CRS.from_epsg(authority[1]) if authority else None
+        return find_crs(authority[1]) if authority else None
     except ProjError:
         return None
 

@@ -80,6 +80,18 @@ def test_duration(headers, row, expected_hours):
     assert event.end - event.start == timedelta(hours=expected_hours)
 
 
+def test_workbook_end_at_midnight_is_no_whole_day():
+    start = datetime.combine(date(2027, 5, 14), time(22))
+    rows = [
+        ["Event", "Park", "Start", "End"],
+        ["Owls", "Cedar Falls", start, start + timedelta(hours=2)],
+    ]
+
+    import_content("events", build_workbook(Events=rows))
+
+    assert get_only_record(Event).end == datetime(2027, 5, 15, 4, tzinfo=UTC)
+
+
 def test_time_is_local_to_the_property():
     create_property(name="Dune", time_zone="America/Los_Angeles")
 

@@ -94,6 +94,16 @@ def test_projected_coordinates_without_a_crs_ask_for_one():
     assert get_only_rejection(report).option == "crs"
 
 
+def test_unknown_declared_crs_can_be_overridden():
+    crs = {"type": "name", "properties": {"name": "Local grid"}}
+
+    import_content(
+        "trails", build_geojson(build_line(UTM_LINE), crs=crs), crs="26918", property="Cedar Falls"
+    )
+
+    assert get_only_record(Trail).west == pytest.approx(-75, abs=1e-4)
+
+
 def test_chosen_crs_is_applied():
     content = build_geojson(build_line(UTM_LINE))
 

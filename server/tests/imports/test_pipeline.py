@@ -59,6 +59,24 @@ def test_import_is_recorded_in_the_history():
     assert (entry.author_name, entry.record_label) == ("Command line", "Lakes")
 
 
+def test_update_increments_the_version_so_that_open_forms_conflict():
+    region = create_region(name="Lakes")
+
+    import_content("regions", "id,name\n4,Lakes")
+
+    assert get_only_record(Region).version == region.version + 1
+
+
+def test_update_records_the_previous_value():
+    import_content("regions", "id,name\n4,Lakes")
+
+    import_content("regions", "id,name\n4,Ponds")
+
+    with open_transaction() as session:
+        entry = session.scalars(select(HistoryEntry).where(HistoryEntry.action == "updated")).one()
+    assert entry.changes == [{"field": "name", "previous": "Lakes", "current": "Ponds"}]
+
+
 def test_imported_trail_reaches_visitors(client, park):
     import_content("trails", build_geojson(build_line(name="Gorge")))
 
@@ -66,13 +84,13 @@ def test_imported_trail_reaches_visitors(client, park):
     assert [trail["name"] for trail in trails] == ["Gorge"]
 
 
-def test_content_lock_is_free_until_saving(park):
+def test_content_lock_is_free_until_the_rows_are_staged(park):
     is_free_by_stage = {}
 
     def try_lock(stage, fraction):
         with open_transaction() as session:
             is_free = session.scalar(select(func.pg_try_advisory_xact_lock(CONTENT_LOCK_KEY)))
-        is_free_by_stage.setdefault(stage, is_free)
+        is_free_by_stage[stage] = is_free and is_free_by_stage.get(stage, True)
 
     import_content("trails", build_geojson(build_line()), try_lock)
 

@@ -70,6 +70,12 @@ def test_invalid_longitude_is_refused(text):
         parse_coordinate(text, "lng", "lng")
 
 
+def test_utf_8_whose_only_special_character_is_a_minus_sign():
+    import_content("properties", f"{HEADER}\nElm,Lakes,42.71,−76.55\nOak,Lakes,43.125,−75.2\n")
+
+    assert [record.lng for record in list_records(Property)] == [-76.55, -75.2]
+
+
 def test_rejection_counts_title_and_blank_rows():
     report = import_content("properties", f"Title\n\n{HEADER}\nElm,Lakes,north,-74")
 

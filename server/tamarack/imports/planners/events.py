@@ -78,7 +78,7 @@ class EventParser:
             registration_url=get_url(context, row, "registration_url"),
             is_spotlight=self.spotlight_flags.get(context.get_line(row, "is_spotlight")),
         )
-        is_all_day = start.time_of_day is None
+        is_all_day = start.time_of_day in (None, time.min)
         default_end = datetime.combine(start.day, END_OF_DAY, zone) if is_all_day else start_instant
         values = validate_values(EventInput, {"end": default_end} | stated)
         return build_draft(context, row, Event(**values), stated)

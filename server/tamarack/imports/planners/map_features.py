@@ -100,7 +100,6 @@ class MapFeatureParser:
             "property_id": property_id,
             "kind": kind or MapFeatureKind.OTHER,
             "name": self._get_default_name(source, kind),
-            "description": "",
         }
         record = MapFeature(**validate_values(MapFeatureInput, defaults | stated))
         return build_draft(context, row, record, stated)

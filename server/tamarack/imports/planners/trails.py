@@ -113,7 +113,12 @@ class TrailParser:
             accessible=self._get_accessibility(items),
             segments=[segment for item in items for segment in item.segments],
         )
-        defaults = {"id": first.record_id, "property_id": first.property_id, "name": UNNAMED_TRAIL}
+        defaults = {
+            "id": first.record_id,
+            "property_id": first.property_id,
+            "name": UNNAMED_TRAIL,
+            "surface": "",
+        }
         return Draft(first.row, Trail(**defaults | stated), set(stated))
 
     def _get_sources(self, items: list[TrailRow], field_name: str) -> list[str]:
@@ -161,6 +166,8 @@ def merge_segments(draft: Draft[Trail], record: Trail) -> None:
 
 
 def plan_trails(context: PlanContext) -> list[Change]:
+    if "name" not in context.headers:
+        context.notes.append("No column was found for “Name”, so every line is unnamed.")
     parser = TrailParser(context)
     drafts = [
         parser.build_draft(items)

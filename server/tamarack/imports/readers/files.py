@@ -39,7 +39,7 @@ def read_file(source: Source, name: str, content: bytes) -> None:
         return
     try:
         read_archive(source, content)
-    except (BadZipFile, EOFError, NotImplementedError, UnicodeDecodeError, zlib.error) as error:
+    except (BadZipFile, EOFError, NotImplementedError, ValueError, zlib.error) as error:
         raise FileError("This archive is damaged or incomplete. Download it again.") from error
 
 

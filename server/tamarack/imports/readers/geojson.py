@@ -7,7 +7,14 @@ import orjson
 from pyproj import CRS
 
 from tamarack.imports.errors import FileError
-from tamarack.imports.projections import parse_crs_code
+from tamarack.imports.limits import (
+    MAX_ROWS,
+    MAX_VERTICES,
+    check_row_count,
+    check_vertex_count,
+    count_matches,
+)
+from tamarack.imports.projections import find_crs
 from tamarack.imports.readers.source import (
     INVALID_GEOMETRY_MESSAGE,
     Part,
@@ -58,15 +65,19 @@ def read_feature(location: str, feature: Any, crs: CRS | None) -> Row:
 def read_crs(document: Any) -> CRS | None:
     match document:
         case {"crs": {"properties": {"name": str(name)}}}:
-            return parse_crs_code(name)
+            return find_crs(name)
         case {"crs": {"properties": {"code": int(code)}}}:
-            return parse_crs_code(str(code))
+            return find_crs(str(code))
         case _:
             # A `crs` of the type "link" is never followed.
             return None
 
 
 def read_geojson(source: Source, name: str, text: str) -> None:
+    check_row_count(count_matches(r'"type"\s*:\s*"Feature"', text))
+    # `count` is a fast upper bound. A `bbox` also looks like a position, so each row may have one.
+    if text.count("[") > MAX_VERTICES + MAX_ROWS:
+        check_vertex_count(count_matches(r"\[\s*-?\d", text) - MAX_ROWS)
     try:
         document = orjson.loads(text)
     except orjson.JSONDecodeError as error:

@@ -4,7 +4,7 @@ import re
 from collections.abc import Iterator
 from xml.etree.ElementTree import Element
 
-from tamarack.imports.limits import check_vertex_count
+from tamarack.imports.limits import MAX_VERTICES, check_vertex_count, count_matches
 from tamarack.imports.readers.markup import XmlEvents, read_description
 from tamarack.imports.readers.source import (
     INVALID_GEOMETRY_MESSAGE,
@@ -29,9 +29,9 @@ def read_parts(placemark: Element) -> Iterator[Part]:
         if part_type := PART_TYPES.get(element.tag):
             # A polygon's outer ring comes first. Some programs put a space after each comma.
             text = re.sub(r",\s+", ",", element.findtext(".//coordinates", ""))
-            items = text.split()
-            check_vertex_count(len(items))
-            positions = [item.split(",")[:2] for item in items]
+            if len(text) > MAX_VERTICES:
+                check_vertex_count(count_matches(r"\S+", text))
+            positions = [item.split(",")[:2] for item in text.split()]
         elif element.tag == "Track":
             part_type = PartType.LINE
             positions = [item.text.split()[:2] for item in element.iter("coord") if item.text]

@@ -1,8 +1,9 @@
 """The format-independent result of reading a file."""
 
 from collections.abc import Callable, Mapping
+from contextlib import suppress
 from dataclasses import dataclass, field
-from datetime import date, datetime, time
+from datetime import date, time
 from enum import StrEnum
 from typing import NamedTuple
 
@@ -95,9 +96,6 @@ def format_cell(value: object) -> str:
             return clean_text(value)
         case float() if value.is_integer():
             return str(int(value))
-        case datetime() if value.time() == time.min:
-            # A spreadsheet stores a date as midnight.
-            return value.date().isoformat()
         case date() | time():
             return value.isoformat()
         case list():
@@ -111,7 +109,10 @@ def format_cells(values: Mapping[str, object]) -> dict[str, str]:
 
 
 def decode_text(content: bytes) -> str:
-    match = from_bytes(content, cp_isolation=["utf_8", "utf_16", "cp1252"], threshold=1).best()
+    # charset-normalizer would take some valid UTF-8, such as "−74.2", for Windows-1252.
+    with suppress(UnicodeDecodeError):
+        return content.decode("utf-8-sig")
+    match = from_bytes(content, cp_isolation=["utf_16", "cp1252"], threshold=1).best()
     if match is None:
         raise FileError("This file’s text can’t be read. Save it again as UTF-8.")
     return str(match)

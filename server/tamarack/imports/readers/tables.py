@@ -4,11 +4,13 @@ import csv
 import re
 import warnings
 from collections.abc import Iterable, Iterator
+from datetime import datetime, time
 from io import BytesIO, StringIO
 from itertools import chain, islice, zip_longest
 from typing import NamedTuple
 
 from openpyxl import load_workbook
+from openpyxl.cell import Cell, MergedCell
 from openpyxl.utils import get_column_letter
 
 from tamarack.body_limits import MEGABYTE
@@ -120,6 +122,14 @@ def read_csv(source: Source, name: str, text: str) -> None:
     read_table(source, name, number_rows(read_records()))
 
 
+def get_cell_value(cell: Cell | MergedCell) -> object:
+    """Only its format tells a date from midnight on that date."""
+    value = cell.value
+    if isinstance(value, datetime) and value.time() == time.min:
+        return value if "h" in cell.number_format.lower() else value.date()
+    return value
+
+
 def read_workbook(source: Source, content: bytes) -> None:
     # openpyxl warns about styles and extensions, none of which are read here.
     with warnings.catch_warnings(action="ignore", category=UserWarning):
@@ -130,7 +140,8 @@ def read_workbook(source: Source, content: bytes) -> None:
             for sheet in workbook.worksheets:
                 # Some programs declare a wrong size, at which openpyxl would stop reading.
                 sheet.reset_dimensions()
-                read_table(source, sheet.title, number_rows(sheet.iter_rows(values_only=True)))
+                records = (map(get_cell_value, row) for row in sheet.iter_rows())
+                read_table(source, sheet.title, number_rows(records))
         except FileError:
             raise
         except Exception as error:
