@@ -22,7 +22,7 @@ export interface CatalogState {
 
 export interface CatalogSync {
   store: StoreApi<CatalogState>;
-  /** Reads the stored catalog, once. Never rejects. */
+  /** Reads the stored catalog, unless it is loaded. Never rejects. */
   loadCache(): Promise<void>;
   /** Never rejects: a failure sets `hasRefreshFailed` and keeps the cache. */
   refreshCatalog(options?: { shouldReshuffle: boolean }): Promise<void>;
@@ -39,15 +39,15 @@ export function createCatalogSync(
     hasRefreshFailed: false,
     shuffleSeed: Math.random(),
   }));
-  let cacheLoad: Promise<void> | null = null;
 
-  function loadCache(): Promise<void> {
-    cacheLoad ??= readCatalog(records)
-      // An unreadable cache is replaced by a full download.
-      .catch(() => null)
-      .then(cache => store.setState({ cache }));
-    return cacheLoad;
-  }
+  const loadCache = coalesceRuns(async () => {
+    if (store.getState().cache) {
+      return;
+    }
+    // An unreadable cache is read again, or replaced, by the next refresh.
+    const storedCache = await readCatalog(records).catch(() => null);
+    store.setState(({ cache }) => ({ cache: cache ?? storedCache }));
+  });
 
   async function downloadChanges(
     cache: CachedCatalog | null,

@@ -63,7 +63,10 @@ function startRevisionRefresh(
 
 /** Starts what runs only while the app is on screen. */
 function startForegroundWork(services: Services, stores: Stores): Unsubscribe {
-  const { catalog, device, permissions } = stores;
+  const { catalog, device, favorites, permissions, settings } = stores;
+  // These repeat a read that failed, as it can while the phone is locked.
+  settings.loadValue();
+  favorites.loadValue();
   // At launch there is no cache yet, and the first shuffle is already random.
   catalog.refreshCatalog({
     shouldReshuffle: catalog.store.getState().cache !== null,

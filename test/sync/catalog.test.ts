@@ -95,6 +95,17 @@ test('a cache in another format is replaced by a full download', async () => {
   );
 });
 
+test('offline, a cache that was unreadable at launch is read by the next refresh', async () => {
+  const { phone, app } = await startSyncedApp();
+  phone.storage.isReadFailing = true;
+  const restarted = await restartOffline(phone, app);
+  phone.storage.isReadFailing = false;
+
+  await restarted.catalog.refreshCatalog();
+
+  expect(restarted.getCatalog().properties).toEqual(PROPERTIES);
+});
+
 describe('refresh triggers', () => {
   test('six hours in the foreground', async () => {
     const { phone, app } = await startSyncedApp();
