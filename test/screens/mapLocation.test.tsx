@@ -89,6 +89,15 @@ describe('the camera', () => {
     expect(getMapProps().camera.center).toEqual({ lat: 42.031, lng: -74 });
   });
 
+  test('zooms out to fit the circle of an approximate position', async () => {
+    await launchMap(locateAt(42.03, -74, 3000));
+
+    await pressButton(/^Locate me/);
+
+    // 6 km is 423 points at zoom 13, and 846 at zoom 14. The window is 750 wide.
+    expect(getMapProps().camera.zoom).toBe(13);
+  });
+
   test('stops following after a pan', async () => {
     const phone = await launchMap({ path: 'map', ...locateAt(42.03) });
 

@@ -90,6 +90,14 @@ test('a tapped segment is highlighted on the map', async () => {
   ]);
 });
 
+test("a tapped segment is named in the sheet's header", async () => {
+  await launchMap({ path: TRAIL_PATH });
+
+  await pressControl('checkbox', /Falls to Summit/);
+
+  expect(screen.getByText('Falls to Summit · 2.8 mi')).toBeOnTheScreen();
+});
+
 test("the visitor's segment shows the distance to each of its ends", async () => {
   await launchMap({ path: TRAIL_PATH, ...locateAt(42.03) });
 

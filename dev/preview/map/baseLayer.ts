@@ -24,11 +24,11 @@ const PALETTES: Record<Exclude<BaseStyle, 'offline'>, Palette> = {
     road: { minor: '#FFFFFF', major: '#F7D57F' },
   },
   darkStreet: {
-    water: '#0C1B28',
-    land: '#1A252A',
-    woods: [24, 48, 42],
-    border: '#4A5C64',
-    road: { minor: '#2C3A40', major: '#4C4C3D' },
+    water: '#173247',
+    land: '#2B383E',
+    woods: [40, 68, 58],
+    border: '#62767F',
+    road: { minor: '#3F4F56', major: '#63614A' },
   },
   topo: {
     water: '#A6D1E6',

@@ -2,7 +2,11 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Property } from '../../domain/content';
 import { suggestProperties } from '../../domain/map/suggestions';
-import { useMapActions, useMapState } from '../../hooks/map/mapStore';
+import {
+  getSheetHeight,
+  useMapActions,
+  useMapState,
+} from '../../hooks/map/mapStore';
 import { useCollection } from '../../hooks/useCatalog';
 import { useListPosition } from '../../hooks/useLocation';
 import { useSetting } from '../../hooks/useSettings';
@@ -16,6 +20,9 @@ import { SearchResults } from './SearchResults';
 /** The results end above the keyboard. */
 const RESULTS_HEIGHT_FRACTION = 0.42;
 
+/** With less above a sheet, notices would cover what the sheet describes. */
+const MIN_HEIGHT_FOR_NOTICES = 280;
+
 /** The layer that hides the status bar's icons in each theme. */
 const LOW_CONTRAST_LAYERS = { light: 'satellite', dark: 'topo' };
 
@@ -27,6 +34,9 @@ export function MapHeader({ isMapMissing }: { isMapMissing: boolean }) {
   const query = useMapState(state => state.query);
   const isSearching = useMapState(state => state.isSearching);
   const mapHeight = useMapState(state => state.size.height);
+  const isCrowded = useMapState(
+    state => state.size.height - getSheetHeight(state) < MIN_HEIGHT_FOR_NOTICES,
+  );
   const properties = useCollection('properties');
   const position = useListPosition();
   const { colorScheme } = useTheme();
@@ -65,7 +75,9 @@ export function MapHeader({ isMapMissing }: { isMapMissing: boolean }) {
             onChoose={chooseProperty}
           />
         ) : null}
-        <View style={[styles.notices, isSearching && styles.hidden]}>
+        <View
+          style={[styles.notices, (isSearching || isCrowded) && styles.hidden]}
+        >
           <LocationNotice />
           <OfflineNotice />
           {isMapMissing && <DownloadNotice />}

@@ -1,4 +1,7 @@
-import BottomSheet, { BottomSheetFlatList } from '@gorhom/bottom-sheet';
+import BottomSheet, {
+  BottomSheetFlatList,
+  type BottomSheetFlatListMethods,
+} from '@gorhom/bottom-sheet';
 import {
   useCallback,
   useEffect,
@@ -25,7 +28,7 @@ export interface MapSheetProps<Item> extends Omit<SheetHeaderProps, 'onClose'> {
   /** Virtualized rows under `children`. */
   items?: readonly Item[];
   renderItem?(item: Item, index: number): ReactElement;
-  /** The sheet returns to its resting height when this changes. */
+  /** The sheet returns to its top and its resting height when this changes. */
   collapseKey?: string;
 }
 
@@ -43,6 +46,7 @@ export function MapSheet<Item extends { id: string }>({
   const { closeTopmost, reportLayout } = useMapActions();
   const mapHeight = useMapState(state => state.size.height);
   const sheet = useRef<BottomSheet>(null);
+  const list = useRef<BottomSheetFlatListMethods>(null);
   const [contentHeight, setContentHeight] = useState(Infinity);
   const [snapIndex, setSnapIndex] = useState(0);
   useAnnouncement(title);
@@ -64,6 +68,7 @@ export function MapSheet<Item extends { id: string }>({
   );
   useEffect(() => {
     if (collapseKey) {
+      list.current?.scrollToOffset({ offset: 0, animated: false });
       sheet.current?.collapse();
     }
   }, [collapseKey]);
@@ -93,6 +98,7 @@ export function MapSheet<Item extends { id: string }>({
       onClose={closeTopmost}
     >
       <BottomSheetFlatList
+        ref={list}
         data={items}
         keyExtractor={(item: Item) => item.id}
         renderItem={({ item, index }: { item: Item; index: number }) =>

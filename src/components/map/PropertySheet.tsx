@@ -28,6 +28,10 @@ export function PropertySheet({ property }: { property: Property }) {
       title={property.name}
       subtitle={joinDetails(PROPERTY_TYPE_LABELS[property.type], regionName)}
     >
+      <SelectionAlerts property={property} />
+      {!property.mapBounds && (
+        <IconLine icon={RouteOff} text="This place has no trail map yet." />
+      )}
       <View style={styles.overview}>
         <PropertyThumbnail property={property} size={THUMBNAIL_SIZE} />
         <View style={styles.texts}>
@@ -39,10 +43,6 @@ export function PropertySheet({ property }: { property: Property }) {
           ) : null}
         </View>
       </View>
-      <SelectionAlerts property={property} />
-      {!property.mapBounds && (
-        <IconLine icon={RouteOff} text="This place has no trail map yet." />
-      )}
       <View style={styles.buttons}>
         <Button
           label="Details"

@@ -1,12 +1,12 @@
 import { useBottomSheet } from '@gorhom/bottom-sheet';
 import { StyleSheet, View } from 'react-native';
+import { Pressable } from 'react-native-gesture-handler';
 import { createThemedStyles } from '../../styles/theme';
 import { MIN_TOUCH_SIZE, RADII } from '../../styles/tokens';
-import { Touchable } from '../common/Touchable';
 
 export const SHEET_HANDLE_HEIGHT = 20;
 
-/** The grip of a `MapSheet`. A tap does what a drag does. */
+/** The grip of a `MapSheet`. A tap does what a drag does, and a drag cancels the tap. */
 export function SheetHandle({
   isExpandable,
   isExpanded,
@@ -18,7 +18,8 @@ export function SheetHandle({
   const { expand, collapse } = useBottomSheet();
   const grip = <View style={styles.grip} />;
   return isExpandable ? (
-    <Touchable
+    <Pressable
+      role="button"
       aria-label={isExpanded ? 'Show less' : 'Show more'}
       aria-expanded={isExpanded}
       hitSlop={(MIN_TOUCH_SIZE - SHEET_HANDLE_HEIGHT) / 2}
@@ -26,7 +27,7 @@ export function SheetHandle({
       style={styles.handle}
     >
       {grip}
-    </Touchable>
+    </Pressable>
   ) : (
     <View style={styles.handle}>{grip}</View>
   );

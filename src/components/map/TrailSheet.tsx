@@ -1,9 +1,12 @@
 import { useCallback } from 'react';
 import type { Property, Segment, Trail } from '../../domain/content';
 import { calculateTrailLengthM, formatDistance } from '../../domain/distance';
-import { formatDifficulty } from '../../domain/labels';
+import { formatDifficulty, joinDetails } from '../../domain/labels';
 import type { IndexedMap } from '../../domain/map/indexedMap';
-import { formatSegmentProgress } from '../../domain/map/mapText';
+import {
+  formatSegmentName,
+  formatSegmentProgress,
+} from '../../domain/map/mapText';
 import { locateOnTrail } from '../../domain/map/trailPosition';
 import { useMapActions } from '../../hooks/map/mapStore';
 import { useVisitor } from '../../hooks/map/useVisitor';
@@ -37,11 +40,21 @@ export function TrailSheet({
   );
   const trailPoint =
     visitor && !visitor.isStale ? locateOnTrail(maps, trail, visitor) : null;
+  // The highlighted row can be far below the resting sheet's edge.
+  const highlightText =
+    highlightedSegment &&
+    joinDetails(
+      formatSegmentName(
+        highlightedSegment,
+        trail.segments.indexOf(highlightedSegment),
+      ),
+      formatDistance(highlightedSegment.lengthM, units),
+    );
 
   return (
     <MapSheet
       title={trail.name}
-      subtitle={property.name}
+      subtitle={highlightText ?? property.name}
       collapseKey={highlightedSegment?.id}
       items={trail.segments}
       renderItem={(segment, index) => (

@@ -13,14 +13,14 @@ export type CameraTarget =
   | { kind: 'free' }
   | { kind: 'fixed'; camera: Camera }
   | { kind: 'bounds'; bounds: Bounds }
-  /** The selected trail or segment, whose geometry may still be loading. */
+  /** The selected trail or segment, or its property until the geometry loads. */
   | { kind: 'trail' }
   /** A null `zoom` keeps the nearest property in view, or all without a position. */
   | { kind: 'visitor'; zoom: number | null };
 
 export interface CameraContext {
   properties: readonly Property[];
-  position: LatLng | null;
+  position: (LatLng & { accuracyM: number }) | null;
   trailBounds: Bounds | null;
   /** The part of the map that no control or sheet covers. */
   size: Size;
@@ -28,6 +28,7 @@ export interface CameraContext {
 
 export const WALKING_ZOOM = 15;
 const MIN_VISITOR_ZOOM = 5;
+const APPROXIMATE_ACCURACY_M = 500;
 /** A whole state needs the room, so it may reach under the controls. */
 const OVERVIEW_EXTRA_WIDTH = 80;
 
@@ -56,6 +57,18 @@ function getNearestPropertyZoom(
   return Math.min(Math.max(Math.floor(zoom), MIN_VISITOR_ZOOM), WALKING_ZOOM);
 }
 
+/** Returns the closest zoom at which an approximate position's circle still fits. */
+function getAccuracyZoom(
+  position: LatLng & { accuracyM: number },
+  size: Size,
+): number {
+  return position.accuracyM > APPROXIMATE_ACCURACY_M
+    ? Math.floor(
+        fitBounds(getBoundsAround(position, position.accuracyM), size).zoom,
+      )
+    : Infinity;
+}
+
 /** Returns null when the camera must stay where it is. */
 export function resolveCamera(
   target: CameraTarget,
@@ -77,7 +90,10 @@ export function resolveCamera(
       }
       return {
         center: { lat: position.lat, lng: position.lng },
-        zoom: target.zoom ?? getNearestPropertyZoom(position, context),
+        zoom: Math.min(
+          target.zoom ?? getNearestPropertyZoom(position, context),
+          getAccuracyZoom(position, size),
+        ),
       };
   }
 }

@@ -1,5 +1,4 @@
 import type { PropertyMap, Segment, Trail } from '../content';
-import { calculateTrailLengthM } from '../distance';
 import { calculateBounds, getBoundsAround } from './bounds';
 import { rankFeatures, type RankedFeature } from './featureZooms';
 import { buildPaths, type Path } from './paths';
@@ -8,7 +7,6 @@ import { createSpatialSearch, type SpatialSearch } from './spatialIndex';
 export interface TrailPath extends Path {
   id: string;
   trail: Trail;
-  trailLengthM: number;
 }
 
 export interface TrailSegment {
@@ -27,12 +25,10 @@ export interface IndexedMap extends PropertyMap {
 }
 
 function buildTrailPaths(trail: Trail): TrailPath[] {
-  const trailLengthM = calculateTrailLengthM(trail);
   return buildPaths(trail.segments).map((path, index) => ({
     ...path,
     id: `${trail.id}/${index}`,
     trail,
-    trailLengthM,
   }));
 }
 

@@ -34,14 +34,13 @@ interface Candidate {
   kind: LineKind;
   path: Path;
   trail: Trail;
-  trailLengthM: number;
 }
 
 /** Each line is drawn twice, once as its casing, so the map gets double these. */
 const MAX_VERTEX_COUNT = 10_000;
 const MAX_LINE_COUNT = 600;
 
-/** Past a limit, lines of a lower priority are left out first. */
+/** Past a limit, lines of a lower priority are left out first, smallest first. */
 const PRIORITIES: Record<LineKind, number> = {
   highlighted: 3,
   selected: 2,
@@ -81,7 +80,6 @@ function findHighlightedPaths(
       kind: 'highlighted' as const,
       path,
       trail,
-      trailLengthM: 0,
     }))
     .filter(({ path }) => intersectsBounds(path.bounds, window));
 }
@@ -97,14 +95,13 @@ function findCandidates(
       kind: getLineKind(path.trail, sources),
       path,
       trail: path.trail,
-      trailLengthM: path.trailLengthM,
     }));
   return findHighlightedPaths(window, sources.selected)
     .concat(candidates)
     .sort(
       (first, second) =>
         PRIORITIES[second.kind] - PRIORITIES[first.kind] ||
-        second.trailLengthM - first.trailLengthM,
+        second.path.extentM - first.path.extentM,
     )
     .slice(0, MAX_LINE_COUNT);
 }

@@ -59,10 +59,10 @@ export function formatHeading(
   return `${distance} ${getCompassDirection(from, to)}`;
 }
 
-/** "42.69526° N, 77.52204° W". Five decimals are about one meter. */
+/** "42.69526° N, 77.52204° W". It wraps only at the comma. */
 export function formatCoordinates({ lat, lng }: LatLng): string {
-  const latText = `${Math.abs(lat).toFixed(5)}° ${lat < 0 ? 'S' : 'N'}`;
-  const lngText = `${Math.abs(lng).toFixed(5)}° ${lng < 0 ? 'W' : 'E'}`;
+  const latText = `${Math.abs(lat).toFixed(5)}°\u00A0${lat < 0 ? 'S' : 'N'}`;
+  const lngText = `${Math.abs(lng).toFixed(5)}°\u00A0${lng < 0 ? 'W' : 'E'}`;
   return `${latText}, ${lngText}`;
 }
 

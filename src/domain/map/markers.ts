@@ -48,7 +48,7 @@ const MAX_MARKER_COUNT = 300;
 const MAX_PIN_COUNT = 200;
 /** A trail with more segments has junction markers on its selected one only. */
 const MAX_MARKED_SEGMENT_COUNT = 20;
-const CLUSTER_OPTIONS = { radius: 44, extent: 256, maxZoom: 16 };
+const CLUSTER_OPTIONS = { radius: 58, extent: 256, maxZoom: 16 };
 
 const getClusterIndex = memoizeByIdentity((properties: readonly Property[]) =>
   new Supercluster<{ property: Property }>(CLUSTER_OPTIONS).load(
@@ -90,10 +90,10 @@ function selectPins(
   properties: readonly Property[],
 ): MapMarker[] {
   const index = getClusterIndex(properties);
-  let clusters = index.getClusters([w, s, e, n], zoom);
+  let clusters = index.getClusters([w, s, e, n], Math.round(zoom));
   if (clusters.length > MAX_PIN_COUNT) {
     // Larger clusters keep every property on the map; cutting the list would not.
-    clusters = index.getClusters([w, s, e, n], zoom - 1);
+    clusters = index.getClusters([w, s, e, n], Math.round(zoom) - 1);
   }
   return clusters.map(({ geometry, properties: fields }) => {
     if (!('cluster' in fields)) {

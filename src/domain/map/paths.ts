@@ -7,6 +7,8 @@ import { getMetersPerPoint } from './camera';
 /** One drawable line: in full, then simplified for each of `SIMPLIFIED_ZOOMS`. */
 export interface Path {
   bounds: Bounds;
+  /** The diagonal of `bounds`. */
+  extentM: number;
   detailLevels: Coordinate[][];
 }
 
@@ -61,7 +63,11 @@ function buildPath(line: Coordinate[]): Path {
     points = simplify(points, toleranceM) as typeof points;
     return points.map(point => point.coordinate);
   });
-  return { bounds, detailLevels: [line, ...simplifiedLines] };
+  const extentM = Math.hypot(
+    (bounds.e - bounds.w) * metersPerLng,
+    (bounds.n - bounds.s) * METERS_PER_DEGREE,
+  );
+  return { bounds, extentM, detailLevels: [line, ...simplifiedLines] };
 }
 
 /** Returns the lines that draw `segments`. A gap between two is never drawn. */

@@ -75,6 +75,6 @@ test.each([
 
 test('coordinates name their hemispheres', () => {
   expect(formatCoordinates({ lat: -14.25, lng: 170.5 })).toBe(
-    '14.25000° S, 170.50000° E',
+    '14.25000°\u00A0S, 170.50000°\u00A0E',
   );
 });

@@ -28,6 +28,15 @@ export interface MapState {
   sheetHeight: number;
 }
 
+/** Returns 0 when no sheet is open. */
+export function getSheetHeight({
+  selection,
+  panel,
+  sheetHeight,
+}: MapState): number {
+  return selection || panel ? sheetHeight : 0;
+}
+
 /** `show…` moves the camera to its subject, and `select…` keeps the zoom. */
 function createMapActions({ getState, setState }: StoreApi<MapState>) {
   function select(selection: Selection | null, cameraTarget: CameraTarget) {

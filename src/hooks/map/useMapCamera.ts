@@ -7,25 +7,19 @@ import {
   type SelectedRecords,
 } from '../../domain/map/selection';
 import type { MapPadding } from '../../services/mapView';
-import { useCollection } from '../useCatalog';
+import { useCollection, useProperty } from '../useCatalog';
 import { usePosition } from '../useLocation';
-import { useMapState, type MapState } from './mapStore';
+import { getSheetHeight, useMapState, type MapState } from './mapStore';
 
 /** Keeps fitted content clear of the floating controls and the edges. */
 const FIT_MARGINS = { horizontal: 66, vertical: 28 };
 const MIN_FIT_SIZE = 80;
 const MAX_HEADER_FRACTION = 0.35;
 
-function getPadding({
-  selection,
-  panel,
-  size,
-  headerHeight,
-  sheetHeight,
-}: MapState): MapPadding {
+function getPadding(state: MapState): MapPadding {
   return {
-    top: Math.min(headerHeight, size.height * MAX_HEADER_FRACTION),
-    bottom: selection || panel ? sheetHeight : 0,
+    top: Math.min(state.headerHeight, state.size.height * MAX_HEADER_FRACTION),
+    bottom: getSheetHeight(state),
   };
 }
 
@@ -40,9 +34,11 @@ export function useMapCamera(selected: SelectedRecords): {
   const padding = useMapState(useShallow(getPadding));
   const lastPosition = usePosition();
   const position = target.kind === 'visitor' ? lastPosition : null;
+  const propertyId = useMapState(state => state.selection?.propertyId);
+  const mapBounds = useProperty(propertyId ?? '')?.mapBounds ?? null;
   const trailBounds = useMemo(
-    () => getSelectedTrailBounds(selected),
-    [selected],
+    () => getSelectedTrailBounds(selected) ?? mapBounds,
+    [selected, mapBounds],
   );
 
   const camera = useMemo(() => {

@@ -28,14 +28,14 @@ const BASE_STYLE: MapStyleElement[] = [
 
 const DARK_STREET_STYLE: MapStyleElement[] = [
   ...BASE_STYLE,
-  paint('all', 'geometry', '#1A252A'),
+  paint('all', 'geometry', '#2B383E'),
   paint('all', 'labels.text.fill', DARK_COLORS.textMuted),
   paint('all', 'labels.text.stroke', DARK_COLORS.background),
-  paint('administrative', 'geometry.stroke', '#4A5C64'),
-  paint('poi.park', 'geometry', '#18302A'),
-  paint('road', 'geometry', '#34434A'),
-  paint('road.highway', 'geometry', '#5B5A45'),
-  paint('water', 'geometry', '#0C1B28'),
+  paint('administrative', 'geometry.stroke', '#62767F'),
+  paint('poi.park', 'geometry', '#28443A'),
+  paint('road', 'geometry', '#46565E'),
+  paint('road.highway', 'geometry', '#6E6B4E'),
+  paint('water', 'geometry', '#173247'),
 ];
 
 /** Never returns undefined, which would leave the previous style in place. */
