@@ -9,6 +9,22 @@ const API_PREFIXES = ['/admin', '/media', '/properties'];
 export default defineConfig({
   base: '/console/',
   plugins: [react()],
+  build: {
+    rolldownOptions: {
+      output: {
+        codeSplitting: {
+          // Libraries change less often than screens, so browsers keep them across releases.
+          groups: [
+            {
+              name: 'react',
+              test: /node_modules[\\/]react(-dom|-router)?[\\/]/,
+            },
+            { name: 'mantine', test: /node_modules[\\/]@mantine[\\/].*\.mjs$/ },
+          ],
+        },
+      },
+    },
+  },
   server: {
     port: 5174,
     proxy: Object.fromEntries(

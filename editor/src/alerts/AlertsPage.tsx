@@ -1,6 +1,6 @@
-import { Badge } from '@mantine/core';
 import { Bell } from 'lucide-react';
 
+import { formatTimestamp } from '../../../src/domain/dateText';
 import { useTimeZoneLookup } from '../api/ReferenceData';
 import { AddButton } from '../components/AddButton';
 import { EmptyMessage } from '../components/EmptyMessage';
@@ -22,7 +22,9 @@ function AlertEnd({
   if (!expiresAt) {
     return 'Until removed';
   }
-  return `${isActive ? 'Until' : 'Ended'} ${formatInstant(expiresAt, timeZone)}`;
+  return isActive
+    ? `Until ${formatTimestamp(new Date(expiresAt), new Date(), timeZone)}`
+    : `Ended ${formatInstant(expiresAt, timeZone)}`;
 }
 
 const COLUMNS: ListColumn<'alerts'>[] = [
@@ -45,14 +47,7 @@ const COLUMNS: ListColumn<'alerts'>[] = [
   {
     header: 'Action',
     isAction: true,
-    render: alert =>
-      alert.isActive ? (
-        <EndAlertButton alert={alert} />
-      ) : (
-        <Badge color="textMuted" miw="max-content">
-          Ended
-        </Badge>
-      ),
+    render: alert => alert.isActive && <EndAlertButton alert={alert} />,
   },
 ];
 

@@ -66,7 +66,12 @@ export function EndAlertButton({ alert, onEnded }: Props) {
       px="md"
       aria-label={`${label}: ${alert.title}`}
       loading={ending.isPending}
-      onClick={() => ending.mutate(alert.id)}
+      onClick={event => {
+        // The second click of a double-click can land on the row that moved up.
+        if (event.detail < 2) {
+          ending.mutate(alert.id);
+        }
+      }}
     >
       {label}
     </Button>

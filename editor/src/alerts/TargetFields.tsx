@@ -1,6 +1,6 @@
 import { Button, Group } from '@mantine/core';
 import type { UseFormReturnType } from '@mantine/form';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { usePropertyMap } from '../api/usePropertyMap';
 import { ChoiceChips } from '../forms/ChoiceChips';
@@ -30,6 +30,7 @@ export function TargetFields({ form, onTitleSuggested }: Props) {
   const mapQuery = usePropertyMap(hasSeveralProperties ? null : propertyIds[0]);
   // Opening the list with the chip saves a tap.
   const [opensPicker, setOpensPicker] = useState(false);
+  const pickerRef = useRef<HTMLInputElement>(null);
   const picker =
     target === 'trail' || target === 'feature' ? PICKERS[target] : null;
 
@@ -67,6 +68,9 @@ export function TargetFields({ form, onTitleSuggested }: Props) {
       {picker && (
         <SearchSelect
           key={picker.field}
+          ref={pickerRef}
+          // Closes the phone's keyboard, which would cover the submit button.
+          onOptionSubmit={() => pickerRef.current?.blur()}
           label={picker.label}
           placeholder={
             picker.field === 'trailId'

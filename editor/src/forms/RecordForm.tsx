@@ -2,6 +2,7 @@ import { Button, Card, Group, Stack, Text } from '@mantine/core';
 import { useIsMutating } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
+import { hasStatus } from '../api/client';
 import type { RecordKind } from '../api/records';
 import { ErrorAlert } from '../components/ErrorAlert';
 import { ConflictAlert } from './ConflictAlert';
@@ -9,6 +10,11 @@ import { UPLOAD_MUTATION_KEY } from './ImageField';
 import classes from './RecordForm.module.css';
 import { UnsavedChangesPrompt } from './UnsavedChangesPrompt';
 import type { RecordEditor } from './useRecordEditor';
+
+/** Still shown after the editor has signed in again. */
+const SIGNED_OUT_ERROR = {
+  message: 'You were signed out, so nothing was saved. Try again.',
+};
 
 interface Props<Kind extends RecordKind, Values extends object> {
   editor: RecordEditor<Kind, Values>;
@@ -40,7 +46,9 @@ export function RecordForm<Kind extends RecordKind, Values extends object>({
         {conflict ? (
           <ConflictAlert conflict={conflict} />
         ) : (
-          <ErrorAlert error={error} />
+          <ErrorAlert
+            error={hasStatus(error, 401) ? SIGNED_OUT_ERROR : error}
+          />
         )}
         <Group justify="space-between" wrap="nowrap">
           <Text size="sm" c="dimmed">

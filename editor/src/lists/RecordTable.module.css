@@ -39,7 +39,9 @@
     display: flex;
     flex-wrap: wrap;
     align-items: center;
-    gap: 0.25rem 0.75rem;
+    align-content: center;
+    gap: 0.125rem 0.75rem;
+    min-height: 4.25rem;
     /* The start padding aligns the details with the name, past its thumbnail. */
     padding: 0.75rem 1rem 0.75rem 4.5rem;
     font-size: var(--mantine-font-size-xs);
@@ -50,8 +52,17 @@
   }
 
   .table td:first-child {
-    width: calc(100% + 3.5rem);
-    margin-inline-start: -3.5rem;
+    width: 100%;
+  }
+
+  .table td:first-child :global(.mantine-Avatar-root) {
+    position: absolute;
+    inset-block-start: 0.75rem;
+    inset-inline-start: 1rem;
+  }
+
+  .table td:has(+ [data-action]) {
+    flex: 1;
   }
 
   .table td[data-action] {

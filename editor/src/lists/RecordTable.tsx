@@ -75,6 +75,7 @@ export function RecordTable<Item extends { id: string }>({
       verticalSpacing="sm"
       horizontalSpacing="md"
       highlightOnHover
+      highlightOnHoverColor="var(--color-background)"
     >
       <Table.Thead>
         <Table.Tr>

@@ -1,10 +1,10 @@
-import { NativeSelect } from '@mantine/core';
 import { useMemo } from 'react';
 
 import type { Property } from '../../../src/domain/content';
 import { useReferenceData } from '../api/ReferenceData';
 import { usePropertyMap } from '../api/usePropertyMap';
 import { Section } from '../components/Section';
+import { SearchSelect } from '../forms/SearchSelect';
 import { getPoints } from '../map/position';
 import { PositionField } from '../map/PositionField';
 import { getPropertyMapPoints, PropertyLayers } from '../map/PropertyLayers';
@@ -50,7 +50,7 @@ export function LocationSection({
         <PropertyMarkers properties={others} />
         {map && <PropertyLayers map={map} />}
       </PositionField>
-      <NativeSelect
+      <SearchSelect
         label="Time zone"
         description="Hours, events and alerts here use this zone."
         data={timeZones.map(value => ({

@@ -74,6 +74,7 @@ export function Navigation({ onNavigate }: { onNavigate: () => void }) {
           to="/account"
           label={user.name}
           description="Your account"
+          styles={{ description: { opacity: 1 } }}
           leftSection={<CircleUserRound size={20} />}
           aria-current={currentSegment === 'account' ? 'page' : undefined}
           onClick={onNavigate}

@@ -57,6 +57,7 @@ export const COMPONENT_DEFAULTS: MantineThemeComponents = {
       description: classes.inputDescription,
     },
   },
+  Combobox: { defaultProps: { shadow: 'md', keepMounted: false } },
   Modal: {
     defaultProps: {
       centered: true,
@@ -72,6 +73,7 @@ export const COMPONENT_DEFAULTS: MantineThemeComponents = {
       closeButtonProps: { 'aria-label': 'Dismiss' },
     },
   },
+  Notifications: { classNames: { root: classes.notifications } },
   Pagination: {
     defaultProps: {
       size: MIN_TOUCH_SIZE,
@@ -87,7 +89,11 @@ export const COMPONENT_DEFAULTS: MantineThemeComponents = {
   Pill: { classNames: { root: classes.pill } },
   SegmentedControl: {
     defaultProps: { size: 'md', fullWidth: true, withItemsBorders: false },
-    classNames: { root: classes.segments, label: classes.segmentLabel },
+    classNames: {
+      root: classes.segments,
+      indicator: classes.segmentIndicator,
+      label: classes.segmentLabel,
+    },
   },
   Switch: { defaultProps: { size: 'md' } },
 };

@@ -74,6 +74,16 @@
   overflow-wrap: anywhere;
 }
 
+@media (max-width: 48em) {
+  /* Leaves the menu button free. */
+  .notifications[data-position='top-center'] {
+    top: 0.25rem;
+    left: 0.5rem;
+    width: calc(100% - 4.5rem);
+    transform: none;
+  }
+}
+
 .pill {
   --pill-height-md: 1.875rem;
   background-color: var(--color-accentTint);
@@ -85,6 +95,10 @@
 
 .segments {
   background-color: var(--color-surfaceMuted);
+}
+
+.segmentIndicator {
+  background-color: var(--color-surface);
 }
 
 .segmentLabel {

@@ -66,7 +66,7 @@ export function RuleFields({ form, rule, index }: Props) {
       )}
       <TextInput
         label="Note while closed"
-        placeholder="Optional, such as “Grounds stay open”"
+        placeholder="Such as “Grounds stay open”"
         {...form.getInputProps(`${path}.closedNote`)}
         value={rule.closedNote ?? ''}
       />
