@@ -1,33 +1,20 @@
 // From the console, through the server, the worker and the fake gateways, to the phone.
-import { test as base, expect, type Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import logins from '../dev/accounts/logins.json';
 import { SHOWCASE } from '../dev/sample/properties';
-import { PHONE_VIEWPORT } from './support/phone';
-import { CONSOLE_URL, PHONE_URL } from './support/stack';
+import {
+  chooseOption,
+  clickButton,
+  fillFields,
+  getChip,
+} from './console/actions';
+import { openConsole, signIn, test } from './console/fixtures';
+import { PHONE_URL } from './support/stack';
 
 type Platform = 'apns' | 'webpush';
 
-const test = base.extend<{ staffPage: Page }>({
-  staffPage: async ({ browser }, provide) => {
-    const page = await browser.newPage({
-      viewport: { width: 1280, height: 900 },
-    });
-    await page.goto(CONSOLE_URL);
-    await page.getByLabel('Email').fill(logins.editor.email);
-    await page
-      .getByLabel('Password', { exact: true })
-      .fill(logins.editor.password);
-    await page.getByRole('button', { name: 'Sign in' }).click();
-    await expect(
-      page.getByRole('link', { name: 'Alerts', exact: true }),
-    ).toBeVisible();
-    await provide(page);
-    await page.close();
-  },
-});
-
-test.use({ viewport: PHONE_VIEWPORT });
+test.beforeEach(({ page }) => signIn(page, logins.editor));
 
 function waitForRegistration(phone: Page) {
   return phone.waitForResponse(
@@ -54,7 +41,7 @@ async function followProperties(
     const registration = waitForRegistration(phone);
     await tapHeart(phone, name);
     if (index === 0) {
-      await phone.getByRole('button', { name: 'Continue' }).click();
+      await clickButton(phone, 'Continue');
     }
     expect((await registration).url()).toContain(`/devices/${platform}.`);
   }
@@ -62,12 +49,9 @@ async function followProperties(
 }
 
 async function chooseSeverity(staffPage: Page, severity: string) {
-  await staffPage
-    .getByRole('radiogroup')
-    .getByText(severity, { exact: true })
-    .click();
+  await getChip(staffPage, severity).click();
   if (severity === 'Closure') {
-    await staffPage.getByText('Something else').click();
+    await getChip(staffPage, 'Something else').click();
   }
 }
 
@@ -79,21 +63,24 @@ interface Posting {
   audience: string;
 }
 
-/** Posts an alert, and leaves the console on that alert's page. */
+/** Posts an alert. The console then shows that alert's page. */
 async function postAlert(staffPage: Page, posting: Posting) {
-  await staffPage.goto(`${CONSOLE_URL}alerts/new`);
-  await staffPage.getByPlaceholder('Add a property').fill(posting.propertyName);
-  await staffPage.getByRole('option', { name: posting.propertyName }).click();
+  await openConsole(staffPage, 'alerts/new');
+  await chooseOption(staffPage, 'Properties', posting.propertyName);
   await chooseSeverity(staffPage, posting.severity);
-  await staffPage.getByLabel('Title').fill(posting.title);
-  await staffPage.getByLabel('Details').fill('Crews are on their way.');
+  await fillFields(staffPage, {
+    Title: posting.title,
+    Details: 'Crews are on their way.',
+  });
   await expect(
     staffPage
       .getByRole('status', { name: 'Push audience' })
       .getByText(posting.audience, { exact: true }),
   ).toBeVisible();
-  await staffPage.getByRole('button', { name: 'Post alert' }).click();
-  await staffPage.getByRole('link', { name: posting.title }).click();
+  await clickButton(staffPage, 'Post alert');
+  await expect(
+    staffPage.getByRole('heading', { name: 'Edit alert' }),
+  ).toBeVisible();
 }
 
 async function expectSentCount(staffPage: Page, sentCount: number) {
@@ -118,8 +105,8 @@ const FAVORITE_NAMES: [Platform, string][] = [
 
 for (const [platform, propertyName] of FAVORITE_NAMES) {
   test(`acceptance 5: a closure at a favorite is pushed through ${platform} and tops Home`, async ({
-    page: phone,
-    staffPage,
+    page: staffPage,
+    phone,
   }) => {
     const title = `Footbridge closed (${platform})`;
     // The ridge has a warning, which the closure must precede.
@@ -143,8 +130,8 @@ for (const [platform, propertyName] of FAVORITE_NAMES) {
 }
 
 test('acceptance 6: an alert at another place is not pushed, but shows in Alerts', async ({
-  page: phone,
-  staffPage,
+  page: staffPage,
+  phone,
 }) => {
   const favoriteName = 'Orchard Bend State Park';
   await followProperties(phone, 'apns', [favoriteName]);
@@ -173,8 +160,8 @@ test('acceptance 6: an alert at another place is not pushed, but shows in Alerts
 });
 
 test('an escalation replaces the notification, and a tap opens the alert', async ({
-  page: phone,
-  staffPage,
+  page: staffPage,
+  phone,
 }) => {
   const propertyName = 'Millrace Rapids State Park';
   await followProperties(phone, 'webpush', [propertyName]);
@@ -187,7 +174,7 @@ test('an escalation replaces the notification, and a tap opens the alert', async
   await expect(getNotifications(phone)).toHaveText([/Warning: Walkway/]);
 
   await chooseSeverity(staffPage, 'Closure');
-  await staffPage.getByRole('button', { name: 'Save' }).click();
+  await clickButton(staffPage, 'Save');
 
   await expect(getNotifications(phone)).toHaveText([/Closure: Walkway/]);
   await getNotifications(phone).getByText(propertyName).click();

@@ -53,7 +53,9 @@ function DeliverySummary({ counts, isDelayed }: ProgressProps) {
       color={counts.sent > 0 ? 'success' : 'textMuted'}
       title={`Sent to ${formatPhoneCount(counts.sent)}`}
     >
-      A phone is notified again only when an alert is raised to a closure.
+      {counts.sent > 0
+        ? 'Correcting the text won’t notify them again.'
+        : 'There was nobody to notify.'}
     </PushSummary>
   );
 }

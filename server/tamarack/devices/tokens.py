@@ -11,7 +11,8 @@ from cryptography.hazmat.primitives.asymmetric import ec
 from jwt.utils import base64url_decode
 from pydantic import BaseModel, Field, field_validator
 
-APNS_ADDRESS_PATTERN = re.compile(r"([0-9a-fA-F]{2})+")
+TOKEN_PATTERN = re.compile(r"apns\.([0-9a-fA-F]{2})+|webpush\.[A-Za-z0-9_-]+")
+BASE64URL_PATTERN = r"^[A-Za-z0-9_-]+=*$"
 PUBLIC_KEY_SIZE = 65
 AUTH_SECRET_SIZE = 16
 
@@ -29,8 +30,8 @@ class InvalidTokenError(ValueError):
 
 class WebPushSubscription(BaseModel):
     endpoint: str = Field(pattern=r"^[!-~]+$")
-    p256dh: str
-    auth: str
+    p256dh: str = Field(pattern=BASE64URL_PATTERN)
+    auth: str = Field(pattern=BASE64URL_PATTERN)
 
     @field_validator("p256dh")
     @classmethod
@@ -71,12 +72,8 @@ def parse_subscription(token: str) -> WebPushSubscription:
 
 def validate_token(token: str, allowed_origins: Iterable[str]) -> None:
     """Raise `InvalidTokenError` unless the worker could send to `token`."""
-    match token.partition(".")[0]:
-        case Platform.APNS:
-            if not APNS_ADDRESS_PATTERN.fullmatch(get_address(token)):
-                raise InvalidTokenError("An apns token must hold hexadecimal bytes.")
-        case Platform.WEB_PUSH:
-            if parse_subscription(token).find_origin(allowed_origins) is None:
-                raise InvalidTokenError("The endpoint is not on WEB_PUSH_ALLOWED_ORIGINS.")
-        case _:
-            raise InvalidTokenError('A token must start with "apns." or "webpush.".')
+    if not TOKEN_PATTERN.fullmatch(token):
+        raise InvalidTokenError("A token must be apns.<hex> or webpush.<unpadded base64url>.")
+    is_web_push = token.startswith(Platform.WEB_PUSH)
+    if is_web_push and parse_subscription(token).find_origin(allowed_origins) is None:
+        raise InvalidTokenError("The endpoint is not on WEB_PUSH_ALLOWED_ORIGINS.")

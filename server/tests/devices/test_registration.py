@@ -144,6 +144,7 @@ MALFORMED_TOKENS = {
     "not hexadecimal": "apns.zz",
     "half a byte": "apns.abc",
     "not base64": "webpush.é",
+    "stray characters": build_web_push_token() + "🐻" * 4,
     "not JSON": "webpush.AAAA",
     "line break": build_web_push_token(endpoint="https://push.example.org/a\r\nHost: b"),
     "point off the curve": build_web_push_token(p256dh="BA" + "A" * 85),

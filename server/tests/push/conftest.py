@@ -83,7 +83,7 @@ def start_worker(tmp_path):
     def start_process():
         log_path = tmp_path / f"worker{len(processes)}.log"
         with log_path.open("w") as log:
-            command = [Path(sys.executable).with_name("tamarack"), "worker"]
+            command = [sys.executable, Path(sys.executable).with_name("tamarack"), "worker"]
             process = subprocess.Popen(command, stderr=log)
         processes.append(process)
         process.read_log = log_path.read_text
