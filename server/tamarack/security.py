@@ -1,14 +1,19 @@
-"""Security headers for every response, and CORS for the public routes only."""
+"""Security and caching headers for each area of the server, and CORS for the public one."""
 
 from urllib.parse import urlsplit
 
+from starlette.datastructures import MutableHeaders
 from starlette.middleware.cors import CORSMiddleware
+from starlette.middleware.gzip import GZipMiddleware
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from tamarack.settings import get_settings
 
 ADMIN_PREFIX = "/admin"
 CONSOLE_PREFIX = "/console"
+# The names of these files contain a hash of their content.
+CONSOLE_ASSET_PREFIX = f"{CONSOLE_PREFIX}/assets/"
+IMMUTABLE_CACHE_CONTROL = "public, max-age=31536000, immutable"
 
 API_HEADERS = {
     "content-security-policy": "default-src 'none'; frame-ancestors 'none'",
@@ -60,6 +65,22 @@ class DefaultHeadersMiddleware:
         await self.app(scope, receive, send_with_headers)
 
 
+class ImmutableAssetMiddleware:
+    """Lets browsers keep the console's assets. A 404 during an upgrade must not be kept."""
+
+    def __init__(self, app: ASGIApp) -> None:
+        self.app = app
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        async def send_with_cache_control(message: Message) -> None:
+            is_found = message.get("status") in (200, 304)
+            if is_found and scope["path"].startswith(CONSOLE_ASSET_PREFIX):
+                MutableHeaders(scope=message)["cache-control"] = IMMUTABLE_CACHE_CONTROL
+            await send(message)
+
+        await self.app(scope, receive, send_with_cache_control)
+
+
 class SecurityMiddleware:
     """Applies the policy of the area that a path belongs to: admin, console or public."""
 
@@ -69,7 +90,7 @@ class SecurityMiddleware:
             app, STAFF_HEADERS | {"cache-control": "no-store"}
         )
         self.console_app = DefaultHeadersMiddleware(
-            app,
+            GZipMiddleware(ImmutableAssetMiddleware(app)),
             STAFF_HEADERS
             | {"content-security-policy": console_policy, "cache-control": "no-cache"},
         )

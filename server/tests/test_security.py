@@ -61,6 +61,8 @@ def test_api_responses_cannot_run_as_a_page(client, path):
 @pytest.fixture
 def console_client(tmp_path, monkeypatch):
     (tmp_path / "index.html").write_text("<title>Console</title>")
+    (tmp_path / "assets").mkdir()
+    (tmp_path / "assets" / "index-1a2b.js").write_text("// A comment.\n" * 1000)
     monkeypatch.setenv("CONSOLE_DIRECTORY", str(tmp_path))
     monkeypatch.setenv("CONSOLE_TILE_URL", "https://{s}.tiles.example.org/{z}/{x}/{y}.png")
     get_settings.cache_clear()
@@ -74,6 +76,24 @@ def test_console_page_is_served_for_each_of_its_routes(console_client, path):
 
 def test_missing_console_asset_gives_404(console_client):
     assert console_client.get("/console/assets/old.js").status_code == 404
+
+
+@pytest.mark.parametrize(
+    ("path", "expected"),
+    [
+        ("/console/", "no-cache"),
+        ("/console/assets/index-1a2b.js", "public, max-age=31536000, immutable"),
+        ("/console/assets/old.js", "no-cache"),
+    ],
+)
+def test_only_existing_console_assets_are_cached(console_client, path, expected):
+    assert console_client.get(path).headers["Cache-Control"] == expected
+
+
+def test_console_assets_are_compressed(console_client):
+    response = console_client.get("/console/assets/index-1a2b.js")
+
+    assert response.headers["Content-Encoding"] == "gzip"
 
 
 def test_console_policy_allows_only_its_own_scripts_and_the_tile_host(console_client):

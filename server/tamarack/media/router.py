@@ -7,6 +7,7 @@ from tamarack.media.images import InvalidImageError
 from tamarack.media.schemas import ImageId, UploadedImage
 from tamarack.media.storage import get_image_path, store_image
 from tamarack.media.urls import MEDIA_PREFIX, ImageSize, get_image_url
+from tamarack.security import IMMUTABLE_CACHE_CONTROL
 
 MAX_UPLOAD_MEGABYTES = 20
 
@@ -23,7 +24,7 @@ def get_image(id: ImageId, size: ImageSize) -> FileResponse:
     path = get_image_path(id, size)
     if not path.is_file():
         raise NotFoundError("This image doesn’t exist.")
-    headers = {"Cache-Control": "public, max-age=31536000, immutable"}
+    headers = {"Cache-Control": IMMUTABLE_CACHE_CONTROL}
     return FileResponse(path, media_type="image/webp", headers=headers)
 
 
