@@ -8,7 +8,7 @@ from contextlib import contextmanager
 from dataclasses import dataclass, field
 from pathlib import Path
 
-import httpx
+import httpx2
 
 from tamarack.accounts.schemas import NewAccount
 from tamarack.accounts.staff import create_user_with_password
@@ -30,7 +30,7 @@ class Server:
 
     def create_client(self, **options):
         base_url = f"http://127.0.0.1:{self.port}"
-        return httpx.Client(
+        return httpx2.Client(
             base_url=base_url, timeout=WAIT_TIMEOUT_SECONDS, trust_env=False, **options
         )
 
