@@ -141,7 +141,7 @@ def match_drafts(
     rules: Sequence[MatchRule[Record]],
     is_similar: Callable[[Record, Record], bool] = lambda draft, record: True,
 ) -> Matches[Record]:
-    """Match by Tamarack ID, then by the file's own id, then by each of `rules` in turn.
+    """Match by Tamarack ID, then by the file's id and name, by each of `rules`, and by id alone.
 
     `is_similar` tells whether two records with one external id can be the same thing. Drafts
     that repeat a Tamarack ID are rejected, and removed from `drafts`.
@@ -155,13 +155,20 @@ def match_drafts(
         if draft.record.id in records_by_id
     }
     matched_ids = {record.id for record in matches.values()}
-    matches |= match_external_ids(
+    id_matches = match_external_ids(
         context,
         [draft for draft in drafts if draft not in matches],
         [record for record in records if record.id not in matched_ids],
         is_similar,
     )
+    matches |= {
+        draft: record
+        for draft, record in id_matches.items()
+        if draft.record.get_label() == record.get_label() and is_similar(draft.record, record)
+    }
     for index, rule in enumerate(rules):
         context.report_progress(ImportStage.MATCHING, index / len(rules))
         apply_rule(rule, drafts, records, matches)
-    return matches
+    # An id renames a record only if no row claims it: one inserted row shifts every row number.
+    matched_ids = {record.id for record in matches.values()}
+    return {d: record for d, record in id_matches.items() if record.id not in matched_ids} | matches

@@ -1,6 +1,7 @@
 from typing import Annotated
 
-from fastapi import APIRouter, BackgroundTasks, Depends, Query, Request
+from fastapi import APIRouter, BackgroundTasks, Depends, HTTPException, Query, Request
+from starlette.requests import ClientDisconnect
 
 from tamarack.accounts.dependencies import CurrentUser
 from tamarack.body_limits import limit_body
@@ -24,7 +25,10 @@ FILE_BODY = {
 async def receive_upload(request: Request, _: CurrentUser) -> str:
     """Stream the body to disk once the caller is known, and return the new job's id."""
     job_id = generate_id()
-    await store_upload(job_id, request.stream())
+    try:
+        await store_upload(job_id, request.stream())
+    except ClientDisconnect as error:
+        raise HTTPException(400, "The upload was interrupted.") from error
     return job_id
 
 

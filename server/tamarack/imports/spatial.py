@@ -19,9 +19,7 @@ class PositionSet:
     """Stores unit vectors, so that one matrix product compares a position with all of them."""
 
     def __init__(self, positions: Sequence[Position]) -> None:
-        self._vectors: Coordinates = np.array(
-            [get_unit_vector(item) for item in positions]
-        ).reshape(-1, 3)
+        self._vectors = np.array([get_unit_vector(item) for item in positions]).reshape(-1, 3)
 
     def find_within(self, position: Position, distance_m: float) -> list[int]:
         """Return the indexes of the positions within `distance_m`, nearest first."""
@@ -41,4 +39,5 @@ class PositionSet:
         return self.find_nearest(position, distance_m) is not None
 
     def _get_cosines(self, position: Position) -> Coordinates:
-        return self._vectors @ np.array(get_unit_vector(position))
+        cosines: Coordinates = self._vectors @ np.array(get_unit_vector(position))
+        return cosines

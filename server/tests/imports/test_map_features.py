@@ -22,6 +22,7 @@ def import_points(*features, **options):
         ({"TYPE": "Vault toilets"}, "restroom"),
         ({"TYPE": "Gate", "name": "North Beach"}, "other"),
         ({"name": "Beach Road Parking"}, "parking"),
+        ({"Symbol": "Flag, Blue", "name": "North Parking"}, "parking"),
         ({"name": "Beach Road Gate"}, "other"),
     ],
 )
@@ -71,8 +72,9 @@ def test_another_restroom_nearby_is_a_new_one():
     assert get_counts(import_points(build_point(NEARBY, name="Restroom"))) == {"created": 1}
 
 
-def test_importing_again_keeps_what_staff_entered():
-    import_points(build_point(type="Building"))
+@pytest.mark.parametrize("source", ["Building", "Trailhead"])
+def test_importing_again_keeps_what_staff_entered(source):
+    import_points(build_point(type=source))
     update_record(get_only_record(MapFeature), name="Bathhouse", kind="restroom", accessible=True)
 
-    assert get_counts(import_points(build_point(type="Building"))) == {"unchanged": 1}
+    assert get_counts(import_points(build_point(type=source))) == {"unchanged": 1}

@@ -194,6 +194,24 @@ def test_ids_of_an_unrelated_file_overwrite_nothing():
     assert get_counts(report) == {"created": 2}
 
 
+def test_row_numbers_that_shifted_rename_nothing():
+    first_rows = "ID,Name,Lat,Lon\n1,Elm,42,-74\n2,Oak,42.5,-74\n"
+    import_properties(f"{first_rows}3,Ash,43,-74")
+    ash = list_records(Property)[0]
+
+    import_properties(f"{first_rows}3,Fir,43.5,-74\n4,Ash,43,-74")
+
+    assert list_records(Property)[0].id == ash.id
+
+
+def test_id_matches_a_property_that_was_renamed_and_moved():
+    import_properties("ID,Name,Lat,Lon\n1,Elm,42,-74\n2,Oak,42.5,-74")
+
+    report = import_properties("ID,Name,Lat,Lon\n1,Elm,42,-74\n2,Ash,43,-74")
+
+    assert get_counts(report) == {"unchanged": 1, "updated": 1}
+
+
 def test_repeated_ids_are_ignored():
     report = import_properties("ID,Name,Lat,Lon\n0,Elm,42,-74\n0,Oak,42.5,-74")
 

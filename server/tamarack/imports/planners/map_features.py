@@ -1,3 +1,5 @@
+from dataclasses import replace
+
 from sqlalchemy import select
 
 from tamarack.imports.changes import Change, build_changes
@@ -12,6 +14,7 @@ from tamarack.imports.matching import (
     match_drafts,
 )
 from tamarack.imports.parents import PropertyFinder
+from tamarack.imports.readers.gpx import SYMBOL_HEADER
 from tamarack.imports.readers.kml import FOLDER_HEADER
 from tamarack.imports.readers.shapefiles import LAYER_HEADER
 from tamarack.imports.readers.source import Part, Row
@@ -23,6 +26,7 @@ from tamarack.trails.geometry import calculate_distance_m
 
 # Two features called "Restroom" that are farther apart than this are different restrooms.
 GENERIC_NAME_DISTANCE_M = 50
+GROUP_HEADERS = (FOLDER_HEADER, LAYER_HEADER, SYMBOL_HEADER)
 UNNAMED_FEATURE = "Point of interest"
 
 
@@ -72,11 +76,15 @@ class MapFeatureParser:
     def __init__(self, context: PlanContext) -> None:
         self.context = context
         self.properties = PropertyFinder(context)
-        self.kinds = map_categories(context, "kind", FEATURE_KINDS)
+        # A folder or a map symbol says less about one point than the point's own name does.
+        self.has_group_kinds = context.headers.get("kind") in GROUP_HEADERS
+        vocabulary = FEATURE_KINDS
+        if self.has_group_kinds:
+            vocabulary = replace(FEATURE_KINDS, fallback_label="Other, or by name")
+        self.kinds = map_categories(context, "kind", vocabulary)
         self.chosen_kinds = get_chosen_targets(context, "kind")
         self.accessibility = map_flags(context, "accessible")
         self.geometry = GeometryChecker(context)
-        self.has_group_kinds = context.headers.get("kind") in (FOLDER_HEADER, LAYER_HEADER)
 
     def parse_row(self, row: Row) -> list[Draft[MapFeature]]:
         return [self._parse_point(row, part) for part in self.geometry.get_parts(row)]
@@ -95,7 +103,9 @@ class MapFeatureParser:
             description=context.get_text(row, "description"),
             accessible=self.accessibility.get(context.get_line(row, "accessible")),
         )
-        kind = stated.get("kind") or (None if source else find_kind_in_name(name))
+        kind = stated.get("kind")
+        if kind is None and (self.has_group_kinds or not source):
+            kind = find_kind_in_name(name)
         defaults = {
             "property_id": property_id,
             "kind": kind or MapFeatureKind.OTHER,
@@ -106,10 +116,12 @@ class MapFeatureParser:
 
     def _get_stated_kind(self, name: str, source: str) -> str | None:
         kind = self.kinds.get(source)
-        # A folder of campsites may also hold a ranger station.
-        if kind and self.has_group_kinds and source.casefold() not in self.chosen_kinds:
-            return find_kind_in_name(name) or kind
-        return kind
+        if source.casefold() in self.chosen_kinds:
+            return kind
+        # A trailhead imports as "other", which must not undo a kind that staff chose since.
+        if kind == MapFeatureKind.OTHER and "record_id" not in self.context.headers:
+            return None
+        return (find_kind_in_name(name) or kind) if kind and self.has_group_kinds else kind
 
     def _get_default_name(self, source: str, kind: str | None) -> str:
         if not self.has_group_kinds and any(character.isalpha() for character in source):

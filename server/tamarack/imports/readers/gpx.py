@@ -15,7 +15,8 @@ from tamarack.imports.readers.source import (
 )
 
 NOUNS = {"wpt": "Waypoint", "rte": "Route", "trk": "Track"}
-HEADERS = {"name": "Name", "type": "Type", "sym": "Symbol", "cmt": "Comment"}
+SYMBOL_HEADER = "Symbol"
+HEADERS = {"name": "Name", "type": "Type", "sym": SYMBOL_HEADER, "cmt": "Comment"}
 
 
 def read_row(location: str, element: Element, lines: list[list[tuple[str, str]]]) -> Row:
