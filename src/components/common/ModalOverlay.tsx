@@ -1,5 +1,5 @@
-import type { PropsWithChildren } from 'react';
-import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { useEffect, type PropsWithChildren } from 'react';
+import { Keyboard, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { createThemedStyles } from '../../styles/theme';
 
@@ -19,6 +19,10 @@ export function ModalOverlay({
 }: PropsWithChildren<ModalOverlayProps>) {
   const styles = useStyles();
   const isMotionReduced = useReducedMotion();
+
+  // An open keyboard would cover a sheet, and take the first tap on it.
+  useEffect(() => Keyboard.dismiss(), []);
+
   return (
     <Modal
       transparent

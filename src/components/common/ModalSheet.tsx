@@ -1,4 +1,5 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useBottomPadding } from '../../hooks/useBottomPadding';
 import { createThemedStyles } from '../../styles/theme';
@@ -19,12 +20,17 @@ export function ModalSheet({
 }: PropsWithChildren<ModalSheetProps>) {
   const styles = useStyles();
   const bottomPadding = useBottomPadding();
+  const navigation = useNavigation();
+  const { onClose } = header;
+
+  // A native modal would cover the screen that a link or notification opens.
+  useEffect(
+    () => navigation.addListener('blur', onClose),
+    [navigation, onClose],
+  );
+
   return (
-    <ModalOverlay
-      label={header.title}
-      position="bottom"
-      onClose={header.onClose}
-    >
+    <ModalOverlay label={header.title} position="bottom" onClose={onClose}>
       <View style={[styles.sheet, bottomPadding]}>
         <SheetHeader {...header} />
         <ScrollView contentContainerStyle={styles.content}>
