@@ -14,7 +14,24 @@ test.each([
   expect(Linking.openURL).toHaveBeenLastCalledWith(expectedUrl);
 });
 
-test('rejects when no app handles a URL', async () => {
+test('a call that is canceled at the iOS prompt is not a failure', async () => {
+  Platform.OS = 'ios';
+  Linking.openURL.mockRejectedValueOnce(new Error('Unable to open URL'));
+  Linking.canOpenURL.mockResolvedValueOnce(true);
+
+  await expect(links.openUrl('tel:5185550100')).resolves.toBeUndefined();
+});
+
+test('rejects a call on an iOS device that cannot dial', async () => {
+  Platform.OS = 'ios';
+  Linking.openURL.mockRejectedValueOnce(new Error('Unable to open URL'));
+  Linking.canOpenURL.mockResolvedValueOnce(false);
+
+  await expect(links.openUrl('tel:5185550100')).rejects.toThrow('Unable');
+});
+
+test('rejects when no Android app handles a URL', async () => {
+  Platform.OS = 'android';
   Linking.openURL.mockRejectedValueOnce(new Error('No Activity found'));
 
   await expect(links.openUrl('tel:5185550100')).rejects.toThrow('No Activity');

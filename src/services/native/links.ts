@@ -10,8 +10,23 @@ function buildDirectionsUrl({ name, lat, lng }: DirectionsTarget): string {
   return `geo:${lat},${lng}?q=${lat},${lng}(${label})`;
 }
 
+async function openUrl(url: string): Promise<void> {
+  try {
+    await Linking.openURL(url);
+  } catch (error) {
+    // iOS asks before it dials, and also rejects when the visitor cancels.
+    const isCanceledCall =
+      Platform.OS === 'ios' &&
+      url.startsWith('tel:') &&
+      (await Linking.canOpenURL(url));
+    if (!isCanceledCall) {
+      throw error;
+    }
+  }
+}
+
 export const links: LinkService = {
-  openUrl: url => Linking.openURL(url),
+  openUrl,
 
   openDirections: target => Linking.openURL(buildDirectionsUrl(target)),
 
