@@ -41,7 +41,8 @@ export function PushAlertsCard() {
         subtitle="For your favorite places"
         trailing={
           <Switch
-            aria-label="Push alerts"
+            // Unlike `View`, `Switch` does not translate `aria-label`.
+            accessibilityLabel="Push alerts"
             value={alertsEnabled && permissionStatus === 'granted'}
             onValueChange={setAlertsEnabled}
             trackColor={{ false: OFF_TRACK_COLOR, true: colors.accent }}
