@@ -1,4 +1,5 @@
 import type { PropsWithChildren } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Property } from '../../domain/content';
 import { getPropertyIllustration } from '../../styles/illustrations';
 import { CatalogRefreshControl } from '../catalog/CatalogRefreshControl';
@@ -16,6 +17,8 @@ export function PropertyHeroScreen({
   property,
   ...screenProps
 }: PropsWithChildren<PropertyHeroScreenProps>) {
+  // The scroll view starts under the status bar, which would hide the spinner.
+  const { top } = useSafeAreaInsets();
   return (
     <HeroScreen
       {...screenProps}
@@ -25,7 +28,7 @@ export function PropertyHeroScreen({
         alt: property.heroImageAlt,
         fallback: getPropertyIllustration(property),
       }}
-      refreshControl={<CatalogRefreshControl />}
+      refreshControl={<CatalogRefreshControl progressViewOffset={top} />}
     />
   );
 }

@@ -61,6 +61,8 @@ export function NativeBarcodeScanner({
       device={device}
       outputs={[output]}
       isActive={isActive}
+      // Android's default, a SurfaceView, cannot fade or clip with its sheet.
+      implementationMode="compatible"
       orientationSource="interface"
       enableNativeTapToFocusGesture
       onStarted={() => setIsRunning(true)}
