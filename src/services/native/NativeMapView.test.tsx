@@ -160,6 +160,15 @@ describe('the camera', () => {
     expect(mockCommands.animateCamera).toHaveBeenCalledTimes(2);
   });
 
+  test('moves again after Android recreates the map', () => {
+    renderMap({ camera: CAMERA });
+    finishLoading();
+
+    finishLoading();
+
+    expect(mockCommands.animateCamera).toHaveBeenCalledTimes(2);
+  });
+
   test('is reported with the zoom of the visible region', () => {
     const { onCameraIdle } = renderMap();
     const longitudeDelta =
@@ -242,6 +251,16 @@ describe('a line', () => {
 
     expect(getProps(Polyline).tappable).toBe(true);
     expect(onLinePress).toHaveBeenCalledWith(LINE);
+  });
+
+  test('is mounted again after Android recreates the map', () => {
+    renderMap();
+    finishLoading();
+    Polyline.mockClear();
+
+    finishLoading();
+
+    expect(Polyline).toHaveBeenCalledTimes(2);
   });
 
   test('is not rendered again for a new position', () => {

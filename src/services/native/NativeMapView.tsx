@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { Fragment, useEffect, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import MapView, {
   PROVIDER_GOOGLE,
@@ -40,13 +40,15 @@ export function NativeMapView({
   const map = useRef<MapView>(null);
   // The map spans the window.
   const { width } = useWindowDimensions();
-  const [isReady, setIsReady] = useState(false);
+  // Android recreates the map whenever the tab is shown again. It then drops
+  // camera commands, and restores each line with the props that it first had.
+  const [readyCount, setReadyCount] = useState(0);
   // iOS moves the camera whenever the `initialCamera` prop changes.
   const [firstCamera] = useState(() => convertToNativeCamera(initialCamera));
   const [dashScale, setDashScale] = useState(() => getDashScale(initialCamera));
 
   useEffect(() => {
-    if (!isReady || !camera) {
+    if (readyCount === 0 || !camera) {
       return;
     }
     const timer = setTimeout(() => {
@@ -60,7 +62,7 @@ export function NativeMapView({
       }
     }, CAMERA_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [isReady, camera, isAnimated, padding.top, padding.bottom]);
+  }, [readyCount, camera, isAnimated, padding.top, padding.bottom]);
 
   function reportCamera(region: Region) {
     // A map that has no size yet reports an empty region.
@@ -99,7 +101,7 @@ export function NativeMapView({
       showsMyLocationButton={false}
       toolbarEnabled={false}
       moveOnMarkerPress={false}
-      onMapReady={() => setIsReady(true)}
+      onMapReady={() => setReadyCount(count => count + 1)}
       onRegionChangeStart={(_, { isGesture }) => isGesture && onGesture()}
       onRegionChangeComplete={reportCamera}
       onPress={reportPress}
@@ -108,8 +110,10 @@ export function NativeMapView({
         onPress(convertFromNativePoint(event.nativeEvent.coordinate))
       }
     >
-      <Overlays {...overlayProps} dashScale={dashScale} />
-      {visitor && <VisitorOverlay visitor={visitor} onPress={onPress} />}
+      <Fragment key={readyCount}>
+        <Overlays {...overlayProps} dashScale={dashScale} />
+        {visitor && <VisitorOverlay visitor={visitor} onPress={onPress} />}
+      </Fragment>
     </MapView>
   );
 }
