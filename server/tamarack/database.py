@@ -1,6 +1,6 @@
 """Engines, sessions and the declarative base."""
 
-from collections.abc import AsyncIterator, Iterator
+from collections.abc import AsyncIterator, Iterable, Iterator
 from contextlib import contextmanager
 from datetime import datetime
 from enum import StrEnum
@@ -12,17 +12,22 @@ import psycopg
 from fastapi import Depends, Request
 from sqlalchemy import (
     URL,
+    ColumnElement,
     DateTime,
     Double,
     Engine,
     Enum,
     ExceptionContext,
     MetaData,
+    SQLColumnExpression,
     Text,
+    any_,
     create_engine,
     event,
+    literal,
     make_url,
 )
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.engine.interfaces import DBAPIConnection
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, Session
@@ -77,6 +82,11 @@ def remove_row_values(context: ExceptionContext) -> None:
     error, wrapper = context.original_exception, context.sqlalchemy_exception
     if wrapper and isinstance(error, psycopg.Error) and error.diag.message_primary:
         error.args = wrapper.args = (error.diag.message_primary,)
+
+
+def is_one_of(column: SQLColumnExpression[str], values: Iterable[str]) -> ColumnElement[bool]:
+    """`IN` with one array parameter. Thousands of parameters are slow, and 65,536 fail."""
+    return column == any_(literal(list(values), ARRAY(Text)))
 
 
 def get_database_url() -> URL:

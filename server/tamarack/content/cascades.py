@@ -3,14 +3,14 @@
 from collections.abc import Set
 from datetime import datetime
 
-from sqlalchemy import Text, any_, delete, func, literal, select, union_all, update
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import delete, func, select, union_all, update
 from sqlalchemy.orm import Session
 
 from tamarack.alerts.models import AlertGroup
 from tamarack.amenities.models import Amenity
 from tamarack.content.collections import MAP_COLLECTIONS, Collection
 from tamarack.content.models import ContentRecord
+from tamarack.database import is_one_of
 from tamarack.map_features.models import MapFeature
 from tamarack.properties.models import Property
 from tamarack.trails.models import Trail
@@ -39,15 +39,13 @@ def apply_deletion_cascades(session: Session, record: ContentRecord) -> set[Coll
 
 def refresh_property_maps(session: Session, property_ids: Set[str], revision: datetime) -> None:
     """Recompute `map_updated_at` and `map_bounds`. `version` stays, so open forms stay valid."""
-    # One array parameter: an import can exceed PostgreSQL's 65,535 parameters.
-    any_property_id = any_(literal(list(property_ids), ARRAY(Text)))
     extents = union_all(
         select(Trail.property_id, Trail.north, Trail.south, Trail.east, Trail.west).where(
-            Trail.property_id == any_property_id
+            is_one_of(Trail.property_id, property_ids)
         ),
         select(
             MapFeature.property_id, MapFeature.lat, MapFeature.lat, MapFeature.lng, MapFeature.lng
-        ).where(MapFeature.property_id == any_property_id),
+        ).where(is_one_of(MapFeature.property_id, property_ids)),
     ).subquery()
     bounds = func.jsonb_build_object(
         *("n", func.max(extents.c.north), "s", func.min(extents.c.south)),
@@ -60,7 +58,7 @@ def refresh_property_maps(session: Session, property_ids: Set[str], revision: da
     )
     session.execute(
         update(Property)
-        .where(Property.id == any_property_id)
+        .where(is_one_of(Property.id, property_ids))
         .values(map_updated_at=None, map_bounds=None)
     )
     session.execute(

@@ -10,6 +10,7 @@ from sqlalchemy.sql.base import ExecutableOption
 from tamarack.amenities.models import Amenity
 from tamarack.content.models import ContentRecord
 from tamarack.content.writer import ContentWriter, Record
+from tamarack.database import is_one_of
 from tamarack.errors import STALE_VERSION_MESSAGE, ConflictError, FieldError, NotFoundError
 from tamarack.regions.models import Region
 from tamarack.schemas import ApiModel
@@ -39,7 +40,9 @@ def get_record_at_version(
 def check_references(
     session: Session, model: type[ContentRecord], record_ids: Sequence[str], field: str
 ) -> None:
-    found_count = session.scalar(select(func.count(model.id)).where(model.id.in_(record_ids)))
+    found_count = session.scalar(
+        select(func.count(model.id)).where(is_one_of(model.id, record_ids))
+    )
     if found_count != len(set(record_ids)):
         raise FieldError(field, f"The chosen {model.noun} no longer exists. Choose again.")
 

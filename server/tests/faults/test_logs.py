@@ -28,13 +28,9 @@ def credentials():
 def database_url(database_proxy):
     """Has a password, which PostgreSQL ignores if it does not ask for one."""
     url = make_url(database_proxy.database_url)
-    username = url.username or get_engine_username()
-    return url.set(username=username, password=url.password or "database-passphrase")
-
-
-def get_engine_username():
     with get_engine().connect() as connection:
-        return connection.scalar(text("SELECT current_user"))
+        username = connection.scalar(text("SELECT current_user"))
+    return url.set(username=username, password=url.password or "database-passphrase")
 
 
 @pytest.fixture
