@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react';
+import userEvent from '@testing-library/user-event';
 import { expect, test } from 'vitest';
 
 import { clickText, fillField, findField } from '../../test/interactions';
@@ -55,7 +56,7 @@ test('adding a second property drops the chosen trail', async () => {
   await clickText('A trail');
   await clickText('Rim Trail');
 
-  await fillField('Properties', 'west');
+  await userEvent.click(await findField('Properties'));
   await clickText('West Park');
 
   expect((await findField('A trail')).checked).toBe(false);

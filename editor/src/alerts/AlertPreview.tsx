@@ -28,6 +28,9 @@ export function AlertPreview({ values }: { values: AlertValues }) {
             <Text size="sm">
               {SEVERITY_LABELS[severity]}: {title}
             </Text>
+            <Text size="sm" c="dimmed" lineClamp={2}>
+              {values.body}
+            </Text>
           </div>
         </Group>
       </Card>
