@@ -100,6 +100,18 @@ test('the app and its npm libraries request only the permissions in use', () => 
   ]);
 });
 
+// When the library stops making the call, remove the flag and this test.
+test('the deprecated call in the map library is not a compile error', () => {
+  const generatedSource = readText(
+    'node_modules/react-native-maps/android/src/main/jni/RNMapsSpecs-generated.cpp',
+  );
+
+  expect(generatedSource).toContain('count, cachedMethodId)');
+  expect(readText('android/app/build.gradle')).toContain(
+    'cppFlags "-Wno-error=deprecated-declarations"',
+  );
+});
+
 test('backup is off', () => {
   expect(application.allowBackup).toBe('false');
 });
