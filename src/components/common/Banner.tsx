@@ -49,6 +49,7 @@ const useStyles = createThemedStyles(colors =>
       minHeight: MIN_TOUCH_SIZE,
       flexDirection: 'row',
       flexWrap: 'wrap',
+      alignContent: 'center',
       alignItems: 'center',
       gap: 10,
       paddingHorizontal: SPACING.md,
