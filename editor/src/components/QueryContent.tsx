@@ -1,6 +1,7 @@
 import { Button, Card, Skeleton, Stack } from '@mantine/core';
 import { CloudOff, SearchX } from 'lucide-react';
 import type { ReactNode } from 'react';
+import { Link } from 'react-router';
 
 import { hasStatus } from '../api/client';
 import { EmptyMessage } from './EmptyMessage';
@@ -48,7 +49,11 @@ export function QueryContent<Data>({ query, children }: Props<Data>) {
           icon={SearchX}
           title="Not found"
           description={query.error.message}
-        />
+        >
+          <Button component={Link} to="/" variant="light">
+            Go to the overview
+          </Button>
+        </EmptyMessage>
       ) : (
         <EmptyMessage
           icon={CloudOff}
