@@ -27,6 +27,8 @@ export type ServerFault = 'unreachable' | 'hang' | 'html' | 'status_500';
 export interface FakeServer {
   content: ServerContent;
   fault: ServerFault | null;
+  /** Applies to map requests only. */
+  mapFault: ServerFault | null;
   /** Each request as "GET /content", in order. */
   requests: string[];
   /** Favorite property ids, by push token. */
@@ -110,6 +112,7 @@ export function createFakeServer(
   const server: FakeServer = {
     content: { ...EMPTY_CATALOG, trails: [], mapFeatures: [] },
     fault: null,
+    mapFault: null,
     requests: [],
     devices: new Map(),
     sockets: new Set(),
@@ -141,7 +144,8 @@ export function createFakeServer(
           createResponse(status),
         );
 
-      switch (server.fault) {
+      const mapFault = config.url?.endsWith('/map') ? server.mapFault : null;
+      switch (server.fault ?? mapFault) {
         case 'unreachable':
           throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
         case 'hang':

@@ -25,6 +25,12 @@ export function isConnectionError(error: unknown): boolean {
   return axios.isAxiosError(error) && !error.response;
 }
 
+/** True when the same request can succeed later: no response, 429 or 5xx. */
+export function isTransientError(error: unknown): boolean {
+  const status = axios.isAxiosError(error) ? (error.response?.status ?? 0) : 0;
+  return isConnectionError(error) || status === 429 || status >= 500;
+}
+
 export function createApiClient(
   baseURL: string,
   adapter: AxiosAdapter,

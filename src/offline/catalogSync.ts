@@ -26,6 +26,8 @@ export interface CatalogSync {
   loadCache(): Promise<void>;
   /** Never rejects: a failure sets `hasRefreshFailed` and keeps the cache. */
   refreshCatalog(options?: { shouldReshuffle: boolean }): Promise<void>;
+  /** Refreshes again if the last refresh failed. */
+  retryIfFailed(): void;
 }
 
 export function createCatalogSync(
@@ -89,6 +91,11 @@ export function createCatalogSync(
       await runRefresh();
       if (options?.shouldReshuffle && !store.getState().hasRefreshFailed) {
         store.setState({ shuffleSeed: Math.random() });
+      }
+    },
+    retryIfFailed() {
+      if (store.getState().hasRefreshFailed) {
+        runRefresh();
       }
     },
   };

@@ -1,4 +1,4 @@
-import type { ApiClient } from '../api/client';
+import { isTransientError, type ApiClient } from '../api/client';
 import type { PushService } from '../services/push';
 import type { Clock } from '../services/system';
 import type { StoredValue } from './storedValue';
@@ -13,10 +13,16 @@ export interface RegistrationSources {
   getSubscribedIds(): string[] | null;
 }
 
+export interface RegistrationSync {
+  /** Brings the server's registration up to date. Never rejects. */
+  syncRegistration(): Promise<void>;
+  /** Syncs again if the last sync met a transient error. */
+  retryIfFailed(): void;
+}
+
 /**
- * Returns a function that brings the server's registration up to date. It sends
- * one request at a time, skips a state that the server has acknowledged since
- * launch, and never rejects: a failure is repeated by the next call.
+ * Sends one request at a time, and skips a state that the server has
+ * acknowledged since launch.
  */
 export function createRegistrationSync({
   api,
@@ -24,8 +30,9 @@ export function createRegistrationSync({
   clock,
   registeredToken,
   getSubscribedIds,
-}: RegistrationSources): () => Promise<void> {
+}: RegistrationSources): RegistrationSync {
   let acknowledgedState: string | null = null;
+  let hasTransientFailure = false;
 
   async function sendState(pushToken: string, favoritePropertyIds: string[]) {
     const state = JSON.stringify([pushToken, favoritePropertyIds]);
@@ -62,5 +69,21 @@ export function createRegistrationSync({
     await sendState(token, propertyIds);
   }
 
-  return coalesceRuns(() => updateRegistration().catch(() => undefined));
+  const syncRegistration = coalesceRuns(async () => {
+    hasTransientFailure = false;
+    try {
+      await updateRegistration();
+    } catch (error) {
+      hasTransientFailure = isTransientError(error);
+    }
+  });
+
+  return {
+    syncRegistration,
+    retryIfFailed() {
+      if (hasTransientFailure) {
+        syncRegistration();
+      }
+    },
+  };
 }

@@ -36,14 +36,18 @@ function startPeriodicRefresh({ catalog }: Stores): Unsubscribe {
   return () => clearInterval(timer);
 }
 
-/** A weak signal can fail a refresh, and return with no connection event. */
-function startRefreshRetry({ catalog, device }: Stores): Unsubscribe {
+/** A weak signal can fail a request, and return with no connection event. */
+function startRetryTimer({
+  catalog,
+  device,
+  maps,
+  registration,
+}: Stores): Unsubscribe {
   const timer = setInterval(() => {
-    if (
-      catalog.store.getState().hasRefreshFailed &&
-      device.getState().isConnected
-    ) {
-      catalog.refreshCatalog();
+    if (device.getState().isConnected) {
+      catalog.retryIfFailed();
+      maps.retryIfFailed();
+      registration.retryIfFailed();
     }
   }, RETRY_INTERVAL_MS);
   return () => clearInterval(timer);
@@ -64,6 +68,7 @@ function startRevisionRefresh(
 /** Starts what runs only while the app is on screen. */
 function startForegroundWork(services: Services, stores: Stores): Unsubscribe {
   const { catalog, device, favorites, permissions, settings } = stores;
+  const { syncRegistration } = stores.registration;
   // These repeat a read that failed, as it can while the phone is locked.
   settings.loadValue();
   favorites.loadValue();
@@ -71,17 +76,17 @@ function startForegroundWork(services: Services, stores: Stores): Unsubscribe {
   catalog.refreshCatalog({
     shouldReshuffle: catalog.store.getState().cache !== null,
   });
-  permissions.checkPermissions().then(stores.syncRegistration);
+  permissions.checkPermissions().then(syncRegistration);
 
   let stopRevisionRefresh = startRevisionRefresh(services, stores);
   return combineSubscriptions([
     startMinuteClock(services, stores),
     startPeriodicRefresh(stores),
-    startRefreshRetry(stores),
+    startRetryTimer(stores),
     device.subscribe((state, previous) => {
       if (state.isConnected && !previous.isConnected) {
         catalog.refreshCatalog();
-        stores.syncRegistration();
+        syncRegistration();
         stopRevisionRefresh();
         stopRevisionRefresh = startRevisionRefresh(services, stores);
       }
@@ -96,6 +101,7 @@ export function startLifecycle(
   stores: Stores,
 ): Unsubscribe {
   const { catalog, device, favorites, maps, permissions, settings } = stores;
+  const { syncRegistration } = stores.registration;
   // Storage is read in this order, so the first screen waits for small records only.
   settings.loadValue();
   favorites.loadValue();
@@ -121,9 +127,9 @@ export function startLifecycle(
         maps.syncMaps();
       }
     }),
-    favorites.store.subscribe(stores.syncRegistration),
-    settings.store.subscribe(stores.syncRegistration),
-    permissions.store.subscribe(stores.syncRegistration),
+    favorites.store.subscribe(syncRegistration),
+    settings.store.subscribe(syncRegistration),
+    permissions.store.subscribe(syncRegistration),
     () => stopForegroundWork?.(),
   ]);
 }

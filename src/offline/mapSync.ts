@@ -1,5 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { isConnectionError, type ApiClient } from '../api/client';
+import {
+  isConnectionError,
+  isTransientError,
+  type ApiClient,
+} from '../api/client';
 import { findById } from '../domain/collections';
 import type { Property, PropertyMap } from '../domain/content';
 import {
@@ -24,6 +28,8 @@ export interface MapSync {
   store: StoreApi<MapSyncState>;
   /** Stores every outdated map and removes obsolete ones. Never rejects. */
   syncMaps(): Promise<void>;
+  /** Syncs again if the last sync met a transient error. */
+  retryIfFailed(): void;
   /** Makes this property's map the next download, if it is outdated. */
   prioritizeMap(propertyId: string): void;
   /** Reads from storage only. Resolves to null when no map is stored. */
@@ -47,6 +53,7 @@ export function createMapSync(
     isDownloading: false,
   }));
   let areRevisionsLoaded = false;
+  let hasTransientFailure = false;
   let priorityId: string | null = null;
 
   function updateRevisions(change: (copy: Map<string, string | null>) => void) {
@@ -81,8 +88,9 @@ export function createMapSync(
         await writeStoredMap(records, map);
         updateRevisions(copy => copy.set(map.propertyId, map.mapUpdatedAt));
       } catch (error) {
-        // Any failure is retried by the next sync. One bad map does not block
-        // the others, but with no connection they would all fail.
+        hasTransientFailure ||= isTransientError(error);
+        // One bad map does not block the others, but with no connection they
+        // would all fail.
         if (isConnectionError(error)) {
           return;
         }
@@ -112,6 +120,7 @@ export function createMapSync(
     if (!properties) {
       return;
     }
+    hasTransientFailure = false;
     store.setState({ isDownloading: true });
     if (!areRevisionsLoaded) {
       // If the revisions are unreadable, every map is downloaded again.
@@ -128,6 +137,11 @@ export function createMapSync(
   return {
     store,
     syncMaps,
+    retryIfFailed() {
+      if (hasTransientFailure) {
+        syncMaps();
+      }
+    },
     prioritizeMap(propertyId) {
       priorityId = propertyId;
       syncMaps();

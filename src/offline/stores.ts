@@ -5,7 +5,10 @@ import type { Settings } from '../domain/settings';
 import type { Services } from '../services';
 import type { DevicePosition } from '../services/location';
 import { createCatalogSync, type CatalogSync } from './catalogSync';
-import { createRegistrationSync } from './deviceRegistration';
+import {
+  createRegistrationSync,
+  type RegistrationSync,
+} from './deviceRegistration';
 import { createMapSync, type MapSync } from './mapSync';
 import { createPermissionState, type PermissionState } from './permissionState';
 import { createRecordStorage, type RecordStorage } from './recordStorage';
@@ -39,7 +42,7 @@ export interface Stores {
   settings: StoredValue<Settings>;
   permissions: PermissionState;
   device: StoreApi<DeviceState>;
-  syncRegistration(): Promise<void>;
+  registration: RegistrationSync;
 }
 
 export function createStores(services: Services): Stores {
@@ -91,7 +94,7 @@ export function createStores(services: Services): Stores {
       listPosition: null,
       isLocationSwitchedOff: false,
     })),
-    syncRegistration: createRegistrationSync({
+    registration: createRegistrationSync({
       api,
       push,
       clock,

@@ -101,3 +101,39 @@ test('a warm start reads no geometry', async () => {
     [],
   );
 });
+
+describe('a failed download', () => {
+  /** Publishes a changed map whose first download meets `fault`. */
+  async function failFirstDownload(fault) {
+    const { phone, app } = await startSyncedApp();
+    phone.server.mapFault = fault;
+    phone.server.publish({ properties: markMapsUpdated(['a']), trails: [] });
+    await jest.advanceTimersByTimeAsync(15_000);
+    phone.server.mapFault = null;
+    return { phone, app };
+  }
+
+  test.each(['hang', 'unreachable', 'status_500'])(
+    'is retried within a minute after the fault %s',
+    async fault => {
+      const { app } = await failFirstDownload(fault);
+      await jest.advanceTimersByTimeAsync(60_000);
+      expect((await app.maps.readMap('a')).trails).toEqual([]);
+    },
+  );
+
+  test('is not retried every minute while storage is full', async () => {
+    const { phone, app } = await startSyncedApp();
+    phone.server.mapFault = 'unreachable';
+    phone.server.publish({ properties: markMapsUpdated(['a']) });
+    await flushPromises();
+    phone.server.mapFault = null;
+    phone.storage.isWriteFailing = true;
+    await app.maps.syncMaps();
+    phone.server.requests.length = 0;
+
+    await jest.advanceTimersByTimeAsync(300_000);
+
+    expect(getDownloadedIds(phone)).toEqual([]);
+  });
+});

@@ -112,3 +112,30 @@ test('unreadable favorites do not delete the registration', async () => {
   await startStores(phone);
   expect(getRegisteredIds()).toEqual(['first']);
 });
+
+test.each(['hang', 'unreachable', 'status_500'])(
+  'a change that meets the fault %s is sent again within a minute',
+  async fault => {
+    const { phone, app, getRegisteredIds } = await startRegisteredApp();
+    phone.server.fault = fault;
+    await app.favorites.updateValue(() => createFavorites('second'));
+    await jest.advanceTimersByTimeAsync(15_000);
+
+    phone.server.fault = null;
+    await jest.advanceTimersByTimeAsync(60_000);
+
+    expect(getRegisteredIds()).toEqual(['second']);
+  },
+);
+
+test('a phone with no push channel does not request a token every minute', async () => {
+  const { phone, app } = await startRegisteredApp();
+  phone.push.token = null;
+  await app.favorites.updateValue(() => createFavorites('second'));
+  await flushPromises();
+  const getToken = jest.spyOn(phone.push, 'getToken');
+
+  await jest.advanceTimersByTimeAsync(300_000);
+
+  expect(getToken).not.toHaveBeenCalled();
+});
