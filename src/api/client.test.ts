@@ -2,6 +2,7 @@ import { CanceledError } from 'axios';
 import { createFakeServer } from '../../dev/fakes/fakeServer';
 import {
   createAlert,
+  createHoursRule,
   createMappedProperty,
   createProperty,
   createSegment,
@@ -73,6 +74,29 @@ test('an unknown severity becomes a warning', async () => {
   expect((await client.getCatalogChanges(null)).alerts[0].severity).toBe(
     'warning',
   );
+});
+
+describe('an unknown time keyword leaves the hours unposted', () => {
+  const exception = {
+    startDate: '2027-07-04',
+    endDate: '2027-07-04',
+    open: '09:00',
+    close: '12:00',
+    note: '',
+  };
+
+  test.each([
+    ['a rule', createHoursRule({ close: 'dusk' }), exception],
+    ['an exception', createHoursRule(), { ...exception, close: 'dusk' }],
+  ])('in %s', async (_name, rule, hoursException) => {
+    const client = createClient({
+      properties: [
+        createProperty({ hours: [rule], hoursExceptions: [hoursException] }),
+      ],
+    });
+    const { properties } = await client.getCatalogChanges(null);
+    expect(properties[0]).toMatchObject({ hours: [], hoursExceptions: [] });
+  });
 });
 
 test('a record with a missing field fails the whole response', async () => {

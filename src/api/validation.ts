@@ -16,6 +16,7 @@ import type {
 } from '../domain/content';
 import { calculateLengthM, type Coordinate } from '../domain/distance';
 import { PROPERTY_TYPES } from '../domain/labels';
+import { FEATURE_KINDS } from '../domain/map/featureZooms';
 
 // Each schema is typed by the generated API type, so tsc reports any drift.
 // Unknown fields are dropped, and `catch` maps an enum value from a newer
@@ -40,7 +41,24 @@ const amenity: z.ZodType<Amenity> = z.object({
   icon: text as z.ZodType<AmenityIcon>,
 });
 
-const property: z.ZodType<Property> = z.object({
+const hoursRule = z.object({
+  daysOfWeek: z.array(z.number()),
+  open: hoursTime,
+  close: hoursTime,
+  seasonStart: optionalText,
+  seasonEnd: optionalText,
+  closedNote: optionalText,
+});
+
+const hoursException = z.object({
+  startDate: date,
+  endDate: date,
+  open: hoursTime.nullable(),
+  close: hoursTime.nullable(),
+  note: text,
+});
+
+const propertyFields = z.object({
   id: text,
   name: text,
   type: z.enum(PROPERTY_TYPES).catch('park'),
@@ -58,28 +76,8 @@ const property: z.ZodType<Property> = z.object({
   phone: optionalText,
   websiteUrl: optionalText,
   reservationUrl: optionalText,
-  hours: z
-    .array(
-      z.object({
-        daysOfWeek: z.array(z.number()),
-        open: hoursTime,
-        close: hoursTime,
-        seasonStart: optionalText,
-        seasonEnd: optionalText,
-        closedNote: optionalText,
-      }),
-    )
-    // Rules that this version cannot read show as "Hours not posted".
-    .catch([]),
-  hoursExceptions: z.array(
-    z.object({
-      startDate: date,
-      endDate: date,
-      open: hoursTime.nullable(),
-      close: hoursTime.nullable(),
-      note: text,
-    }),
-  ),
+  hours: z.array(hoursRule).nullable().catch(null),
+  hoursExceptions: z.array(hoursException).nullable().catch(null),
   fees: z.array(
     z.object({
       label: text,
@@ -92,6 +90,14 @@ const property: z.ZodType<Property> = z.object({
   mapUpdatedAt: optionalText,
   mapBounds: bounds,
   updatedAt: instant,
+});
+
+// Hours that this version can read only in part show as "Hours not posted".
+const property: z.ZodType<Property> = propertyFields.transform(fields => {
+  const { hours, hoursExceptions } = fields;
+  return hours && hoursExceptions
+    ? { ...fields, hours, hoursExceptions }
+    : { ...fields, hours: [], hoursExceptions: [] };
 });
 
 const mustSee: z.ZodType<MustSee> = z.object({
@@ -170,19 +176,7 @@ const trail: z.ZodType<Trail> = z.object({
 const mapFeature: z.ZodType<MapFeature> = z.object({
   id: text,
   propertyId: text,
-  kind: z
-    .enum([
-      'parking',
-      'restroom',
-      'picnic',
-      'beach',
-      'launch',
-      'viewpoint',
-      'visitor_center',
-      'campsite_loop',
-      'other',
-    ])
-    .catch('other'),
+  kind: z.enum(FEATURE_KINDS).catch('other'),
   lat: z.number(),
   lng: z.number(),
   name: text,
