@@ -84,6 +84,8 @@ test.each([
   [{ expiresAt: '2027-06-10T04:00:00Z' }, 'Until midnight'],
   [{ expiresAt: '2027-06-13T20:00:00Z' }, 'Until Sunday'],
   [{ expiresAt: '2027-06-30T20:00:00Z' }, 'Until Jun 30'],
+  [{ expiresAt: '2028-06-30T20:00:00Z' }, 'Until Jun 30, 2028'],
+  [{ postedAt: '2026-05-20T15:00:00Z' }, 'May 20, 2026'],
 ])('%j reads "%s" in New York', (fields, expected) => {
   expect(formatAlertTime(createAlert(fields), NOW, 'America/New_York')).toBe(
     expected,

@@ -1,12 +1,7 @@
-import { countDaysBetween, getLocalTime } from './calendar';
+import { countDaysBetween, getLocalDate, getLocalTime } from './calendar';
 import { findById, groupBy } from './collections';
 import type { Alert, Property, Severity } from './content';
-import {
-  formatAge,
-  formatMonthDay,
-  formatTime,
-  formatWeekday,
-} from './dateText';
+import { formatAge, formatDate, formatTime, formatWeekday } from './dateText';
 
 export const SEVERITY_LABELS: Record<Severity, string> = {
   closure: 'Closure',
@@ -83,12 +78,12 @@ export function formatAlertTime(
     return formatAge(new Date(alert.postedAt), now, timeZone);
   }
   const expiry = getLocalTime(new Date(alert.expiresAt), timeZone);
-  const today = getLocalTime(now, timeZone).date;
+  const today = getLocalDate(now, timeZone);
   const dayCount = countDaysBetween(today, expiry.date);
   if (dayCount === 0 || (dayCount === 1 && expiry.minuteOfDay === 0)) {
     return `Until ${formatTime(expiry.minuteOfDay)}`;
   }
   return dayCount < 7
     ? `Until ${formatWeekday(expiry.date, 'long')}`
-    : `Until ${formatMonthDay(expiry.date)}`;
+    : `Until ${formatDate(expiry.date, today)}`;
 }

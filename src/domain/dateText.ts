@@ -1,5 +1,6 @@
 import {
   countDaysBetween,
+  getLocalDate,
   getLocalTime,
   getWeekday,
   MINUTES_PER_DAY,
@@ -63,6 +64,12 @@ export function formatFullDate(date: CalendarDate, style: NameStyle): string {
   return `${formatMonthDay(date, style)}, ${date.slice(0, 4)}`;
 }
 
+/** "Jun 19", or "Jun 19, 2028" outside the year of `today`. */
+export function formatDate(date: CalendarDate, today: CalendarDate): string {
+  const isSameYear = date.slice(0, 4) === today.slice(0, 4);
+  return isSameYear ? formatMonthDay(date) : formatFullDate(date, 'short');
+}
+
 /** "Sat, Jun 19". */
 export function formatWeekdayDate(date: CalendarDate): string {
   return `${formatWeekday(date, 'short')}, ${formatMonthDay(date)}`;
@@ -101,8 +108,8 @@ export function formatTimestamp(
 ): string {
   const { date, minuteOfDay } = getLocalTime(instant, timeZone);
   const time = formatTime(minuteOfDay);
-  const isToday = date === getLocalTime(now, timeZone).date;
-  return isToday ? time : `${formatMonthDay(date)}, ${time}`;
+  const today = getLocalDate(now, timeZone);
+  return date === today ? time : `${formatDate(date, today)}, ${time}`;
 }
 
 /** "Just now", "12 min ago", "3 hours ago", "Yesterday", "Monday", "Jun 2". */
@@ -116,8 +123,9 @@ export function formatAge(instant: Date, now: Date, timeZone: string): string {
   if (minuteCount < 60) {
     return `${minuteCount} min ago`;
   }
-  const { date } = getLocalTime(instant, timeZone);
-  const dayCount = countDaysBetween(date, getLocalTime(now, timeZone).date);
+  const date = getLocalDate(instant, timeZone);
+  const today = getLocalDate(now, timeZone);
+  const dayCount = countDaysBetween(date, today);
   const hourCount = Math.floor(minuteCount / 60);
   if (dayCount === 0 || hourCount < 12) {
     return hourCount === 1 ? '1 hour ago' : `${hourCount} hours ago`;
@@ -125,5 +133,5 @@ export function formatAge(instant: Date, now: Date, timeZone: string): string {
   if (dayCount === 1) {
     return 'Yesterday';
   }
-  return dayCount < 7 ? formatWeekday(date, 'long') : formatMonthDay(date);
+  return dayCount < 7 ? formatWeekday(date, 'long') : formatDate(date, today);
 }

@@ -6,7 +6,11 @@ import {
   groupEventsByPeriod,
   listEvents,
 } from './events';
-import { formatEventDates, formatEventTimes } from './eventText';
+import {
+  formatEventDates,
+  formatEventStart,
+  formatEventTimes,
+} from './eventText';
 
 const PROPERTIES = [createProperty()];
 const NOW = new Date('2027-06-09T14:00:00Z');
@@ -88,4 +92,23 @@ test.each([
 ])('on June 9, an event on %s is under "%s"', (date, expected) => {
   const listings = createListings(`${date}T16:00Z`, `${date}T17:00Z`);
   expect(groupEventsByPeriod(listings, '2027-06-09')[0].title).toBe(expected);
+});
+
+test.each([
+  ['2027-06-12T00:00-04:00', '2027-06-12T23:59-04:00', 'All day'],
+  ['2027-06-12T00:00-04:00', '2027-06-13T00:00-04:00', 'All day'],
+  ['2027-06-12T00:00-04:00', '2027-06-14T23:59-04:00', 'All day'],
+  ['2027-06-12T00:00-04:00', '2027-06-12T02:00-04:00', 'midnight – 2 AM'],
+  ['2027-06-12T10:00-04:00', '2027-06-12T10:00-04:00', '10 AM'],
+])('the times of an event from %s to %s read "%s"', (start, end, expected) => {
+  const [listing] = createListings(start, end);
+  expect(formatEventTimes(listing)).toBe(expected);
+});
+
+test('the row of an all-day event gives no start time', () => {
+  const [listing] = createListings(
+    '2027-06-12T00:00-04:00',
+    '2027-06-12T23:59-04:00',
+  );
+  expect(formatEventStart(listing)).toBe('Sat · All day');
 });

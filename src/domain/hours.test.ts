@@ -9,6 +9,7 @@ import { describeOpenStatus, summarizeOpenStatus } from './hoursText';
 
 const ALBANY = { lat: 42.65, lng: -73.76 };
 const FRIDAY = 5;
+const SATURDAY = 6;
 
 function getState(
   fields: Partial<Property>,
@@ -61,6 +62,24 @@ describe('rules', () => {
 
   test('hours follow the clocks on the day that daylight saving starts', () => {
     expect(getState(daily, '2027-03-14T13:00Z')).toBe('open');
+  });
+
+  test.each([
+    ['2027-11-07T13:59Z', 'closed'],
+    ['2027-11-07T14:00Z', 'open'],
+  ])('on the day that daylight saving ends, %s is %s', (instant, expected) => {
+    expect(getState(daily, instant)).toBe(expected);
+  });
+
+  test.each([
+    ['2028-02-29', 'open'],
+    ['2027-02-28', 'open'],
+    ['2027-03-01', 'closed'],
+  ])('a season through February 29: %s is %s', (date, expected) => {
+    const hours = [
+      createHoursRule({ seasonStart: '11-01', seasonEnd: '02-29' }),
+    ];
+    expect(getState({ hours }, `${date}T17:00Z`)).toBe(expected);
   });
 
   test('an overnight interval belongs to its opening day', () => {
@@ -217,6 +236,24 @@ describe('exceptions', () => {
       getState({ hoursExceptions: [exception] }, '2027-05-04T12:00-04:00'),
     ).toBe('closed');
   });
+
+  test("with no rules, an overnight exception is open after its last day's midnight", () => {
+    const hoursExceptions = [{ ...exception, open: '20:00', close: '02:00' }];
+    expect(getState({ hoursExceptions }, '2027-05-10T01:00-04:00')).toBe(
+      'open',
+    );
+  });
+
+  test('with no rules, no opening is promised beyond a day with no posted hours', () => {
+    const july = { startDate: '2027-07-04', endDate: '2027-07-04' };
+    const hoursExceptions = [
+      exception,
+      { ...exception, ...july, open: '09:00', close: '17:00' },
+    ];
+    expect(
+      getDescription({ hoursExceptions }, '2027-05-04T12:00-04:00').headline,
+    ).toBeNull();
+  });
 });
 
 describe('alerts', () => {
@@ -272,6 +309,11 @@ describe('the one-line summary', () => {
       '2027-07-02T12:00-04:00',
       'Open until midnight Sunday',
     ],
+    [
+      { open: '06:00', close: '02:00' },
+      '2027-07-03T12:00-04:00',
+      'Open until 2 AM tomorrow',
+    ],
     [{ open: '10:00' }, '2027-07-03T08:00-04:00', 'Closed until 10 AM'],
     [
       { open: '10:00' },
@@ -289,4 +331,14 @@ describe('the one-line summary', () => {
       expected,
     );
   });
+});
+
+test('a closing time that follows a 24-hour day names its day', () => {
+  const hours = [
+    createHoursRule({ daysOfWeek: [FRIDAY], open: '00:00', close: '24:00' }),
+    createHoursRule({ daysOfWeek: [SATURDAY], open: '00:00', close: '10:00' }),
+  ];
+  expect(getSummary({ hours }, '2027-07-02T08:00-04:00')).toBe(
+    'Open until 10 AM tomorrow',
+  );
 });

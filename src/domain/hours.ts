@@ -50,19 +50,40 @@ function getShiftedIntervals(
   }));
 }
 
-/** Returns the interval that contains `minuteOfDay`, or else the next one. */
-function findNextInterval(
+/** Returns the interval that contains `minuteOfDay`, if any. */
+function findCurrentInterval(
   property: ScheduledProperty,
   today: CalendarDate,
   minuteOfDay: number,
-): Interval | null {
-  // Yesterday's interval can run past midnight.
-  for (let offset = -1; offset <= OPENING_SEARCH_DAY_COUNT; offset += 1) {
-    const interval = getShiftedIntervals(property, today, offset).find(
-      ({ close }) => close.minutes > minuteOfDay,
+): Interval | undefined {
+  const containsMinute = ({ open, close }: Interval) =>
+    open.minutes <= minuteOfDay && minuteOfDay < close.minutes;
+  return (
+    getDaySchedule(property, today).intervals.find(containsMinute) ??
+    // Yesterday's interval can run past midnight.
+    getShiftedIntervals(property, today, -1).find(containsMinute)
+  );
+}
+
+/** Returns null at a day with no posted hours, on which it may well open. */
+function findOpeningTime(
+  property: ScheduledProperty,
+  today: CalendarDate,
+  minuteOfDay: number,
+): Boundary | null {
+  for (let offset = 0; offset <= OPENING_SEARCH_DAY_COUNT; offset += 1) {
+    const { isPosted, intervals } = getDaySchedule(
+      property,
+      addDays(today, offset),
     );
-    if (interval) {
-      return interval;
+    if (!isPosted) {
+      return null;
+    }
+    const opensAt = intervals
+      .map(({ open }) => shiftBoundary(open, offset))
+      .find(({ minutes }) => minutes > minuteOfDay);
+    if (opensAt) {
+      return opensAt;
     }
   }
   return null;
@@ -126,20 +147,20 @@ export function getOpenStatus(
     };
   }
 
+  const interval = findCurrentInterval(property, today, minuteOfDay);
+  if (interval) {
+    const closesAt = findClosingTime(property, today, interval.close);
+    return { today, state: 'open', closesAt };
+  }
+
   const { isPosted, exception } = getDaySchedule(property, today);
   if (!isPosted) {
     return { today, state: 'not_posted' };
   }
-
-  const interval = findNextInterval(property, today, minuteOfDay);
-  if (interval && interval.open.minutes <= minuteOfDay) {
-    const closesAt = findClosingTime(property, today, interval.close);
-    return { today, state: 'open', closesAt };
-  }
   return {
     today,
     state: 'closed',
-    opensAt: interval?.open ?? null,
+    opensAt: findOpeningTime(property, today, minuteOfDay),
     note: exception ? exception.note || null : findClosedNote(property, today),
     isClosedByAlert: false,
   };
@@ -147,13 +168,7 @@ export function getOpenStatus(
 
 function isWithinHours(property: ScheduledProperty, now: Date): boolean {
   const { date: today, minuteOfDay } = getLocalTime(now, property.timeZone);
-  const containsNow = ({ open, close }: Interval) =>
-    open.minutes <= minuteOfDay && minuteOfDay < close.minutes;
-  const { isPosted, intervals } = getDaySchedule(property, today);
-  return (
-    intervals.some(containsNow) ||
-    (isPosted && getShiftedIntervals(property, today, -1).some(containsNow))
-  );
+  return findCurrentInterval(property, today, minuteOfDay) !== undefined;
 }
 
 /**

@@ -10,7 +10,7 @@ import {
 } from './schedule';
 import { getSunTimes } from './sun';
 
-export const HOURS_NOT_POSTED = 'Hours not posted';
+const HOURS_NOT_POSTED = 'Hours not posted';
 
 function formatBoundary({ minutes, sunEvent }: Boundary): string {
   return sunEvent ?? formatTime(minutes);
@@ -39,15 +39,12 @@ function formatDay(boundary: Boundary, today: CalendarDate): string | null {
     return dayOffset === 0 ? null : 'tomorrow';
   }
   const date = addDays(today, dayOffset);
-  // Further away, a weekday is harder to place than a date.
+  // Further away, a weekday is more ambiguous than a date.
   return dayOffset < 5 ? formatWeekday(date, 'long') : formatMonthDay(date);
 }
 
 /** "Opens at 1 PM", "Opens May 10 at 9 AM". */
-export function formatNextOpening(
-  opensAt: Boundary,
-  today: CalendarDate,
-): string {
+function formatNextOpening(opensAt: Boundary, today: CalendarDate): string {
   const day = formatDay(opensAt, today);
   return `Opens ${day ? `${day} ` : ''}at ${formatBoundary(opensAt)}`;
 }
@@ -56,11 +53,10 @@ function formatClosing(closesAt: Boundary | null, today: CalendarDate): string {
   if (!closesAt) {
     return '24 hours';
   }
-  const isTonight = closesAt.minutes < MINUTES_PER_DAY * 1.5;
   // A midnight closing belongs to the day that it ends.
   const lastOpenMinute = { ...closesAt, minutes: closesAt.minutes - 1 };
-  const day = isTonight ? '' : ` ${formatDay(lastOpenMinute, today)}`;
-  return `until ${formatBoundary(closesAt)}${day}`;
+  const day = formatDay(lastOpenMinute, today);
+  return `until ${formatBoundary(closesAt)}${day ? ` ${day}` : ''}`;
 }
 
 function formatReopening(opensAt: Boundary, today: CalendarDate): string {
