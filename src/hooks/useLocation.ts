@@ -42,8 +42,15 @@ export function useLocationUpdates(precision: LocationPrecision): void {
         isLocationSwitchedOff: false,
       });
     }
+    // Each watch reports the switch again if it is still off. If it is on, the
+    // first position can take a minute.
+    device.setState({ isLocationSwitchedOff: false });
     return location.watchPosition(precision, storePosition, () =>
-      device.setState({ isLocationSwitchedOff: true, listPosition: null }),
+      device.setState({
+        isLocationSwitchedOff: true,
+        position: null,
+        listPosition: null,
+      }),
     );
   }, [isNeeded, precision, location, device]);
 }

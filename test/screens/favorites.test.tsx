@@ -1,8 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { createFakePhone } from '../../dev/fakes/fakePhone';
 import {
   addFavorite,
   advanceTime,
+  flushEffects,
   getListedNames,
   launchApp,
   pressButton,
@@ -59,6 +60,13 @@ test('a favorite shows its open state and alert count', async () => {
 test('the heart removes a favorite', async () => {
   await openTwoFavorites();
   await pressButton('Remove Raven Cliffs from favorites');
+  expect(getListedNames()).toEqual(['Heron Lake State Park']);
+});
+
+test('a swipe removes a favorite', async () => {
+  await openTwoFavorites();
+  fireEvent(screen.getByText('Raven Cliffs'), 'swipeableOpen');
+  await flushEffects();
   expect(getListedNames()).toEqual(['Heron Lake State Park']);
 });
 

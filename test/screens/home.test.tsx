@@ -60,6 +60,14 @@ test('an unknown deep link stays on Home', async () => {
   expect(screen.getByRole('heading', { name: 'Tamarack' })).toBeVisible();
 });
 
+test('a deep link to a tab closes the screens above it', async () => {
+  const { links } = await launchApp({ content, path: 'places/heron-lake' });
+  await simulateChange(() => links.emitUrl('tamarack://wallet'));
+  expect(
+    screen.queryByText('Fees not posted', { includeHiddenElements: true }),
+  ).toBeNull();
+});
+
 describe('must-sees', () => {
   test('a card opens its property', async () => {
     await launchApp({ content: { ...content, mustSees: [createMustSee()] } });
@@ -74,6 +82,14 @@ describe('must-sees', () => {
     const previousTitles = getMustSeeTitles();
     await advanceTime(phone, 6 * 3_600_000);
     expect(getMustSeeTitles()).not.toEqual(previousTitles);
+  });
+
+  test('a reconnect does not move them', async () => {
+    const { device } = await launchApp({ content: { ...content, mustSees } });
+    const previousTitles = getMustSeeTitles();
+    await simulateChange(() => device.setState({ isConnected: false }));
+    await simulateChange(() => device.setState({ isConnected: true }));
+    expect(getMustSeeTitles()).toEqual(previousTitles);
   });
 
   test('a revision message does not move them', async () => {

@@ -49,6 +49,32 @@ test.each([
   },
 );
 
+describe("the phone's location switch", () => {
+  test('turned off removes the dot', async () => {
+    const { device } = await launchMap(locateAt(42.03));
+
+    await simulateChange(() =>
+      device.setState({ isLocationSwitchedOff: true }),
+    );
+
+    expect(getMapProps().visitor).toBeNull();
+  });
+
+  test('turned on in Settings removes the banner before the first fix', async () => {
+    const { device } = await launchMap({
+      permissions: { location: 'granted' },
+      isLocationSwitchedOff: true,
+    });
+    await simulateChange(() => device.setState({ isForeground: false }));
+
+    await simulateChange(() =>
+      device.setState({ isLocationSwitchedOff: false, isForeground: true }),
+    );
+
+    expect(screen.queryByText(BANNER_TEXT)).toBeNull();
+  });
+});
+
 test('opening the map does not prompt for location', async () => {
   const phone = await launchMap();
 

@@ -1,8 +1,16 @@
 import { screen, within } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
-import { pressButton, pressControl, simulateChange } from '../support/app';
+import { createFakePhone } from '../../dev/fakes/fakePhone';
+import {
+  advanceTime,
+  pressButton,
+  pressControl,
+  renderApp,
+  simulateChange,
+} from '../support/app';
 import { createAlert, createSegment, createTrail } from '../support/factories';
 import {
+  CONTENT,
   findMarker,
   getLineKinds,
   getMapProps,
@@ -212,6 +220,44 @@ test.each([
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   },
 );
+
+describe('a trail whose map is not downloaded', () => {
+  async function openUndownloadedTrail() {
+    const phone = createFakePhone({ content: CONTENT });
+    phone.server.mapFault = 'unreachable';
+    phone.links.initialUrl = `tamarack://${TRAIL_PATH}`;
+    await renderApp(phone);
+    return phone;
+  }
+
+  test('says when it will open', async () => {
+    await openUndownloadedTrail();
+
+    expect(
+      screen.getByText('This trail opens as soon as its map is downloaded.'),
+    ).toBeOnTheScreen();
+  });
+
+  test('opens by itself once the download succeeds', async () => {
+    const phone = await openUndownloadedTrail();
+    phone.server.mapFault = null;
+
+    await advanceTime(phone, 60_000);
+
+    expect(screen.getByText('Total length')).toBeOnTheScreen();
+  });
+});
+
+test('the trail sheet shows a skeleton while its map is read from storage', async () => {
+  const { links, storage } = await launchMap({ path: 'home' });
+  jest.spyOn(storage, 'getMany').mockReturnValue(new Promise(() => {}));
+
+  await simulateChange(() => links.emitUrl(`tamarack://${TRAIL_PATH}`));
+
+  expect(
+    screen.getByRole('progressbar', { name: 'Loading' }),
+  ).toBeOnTheScreen();
+});
 
 test('an open trail that is deleted says so', async () => {
   const phone = await launchMap({ path: TRAIL_PATH });

@@ -10,7 +10,7 @@ import {
 } from './factories';
 
 /** Due north along longitude -74: 0.02° is 2,223.9 m, and 0.04° is 4,447.8 m. */
-export const GORGE_TRAIL = createTrail({
+const GORGE_TRAIL = createTrail({
   accessible: true,
   segments: [
     createSegment({

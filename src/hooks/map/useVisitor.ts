@@ -11,15 +11,10 @@ export interface Visitor extends DevicePosition {
   isStale: boolean;
 }
 
-function useIsLocationSwitchedOff(): boolean {
-  return useStore(useStores().device, state => state.isLocationSwitchedOff);
-}
-
 /** Returns the last position, and renders again on every update. */
 export function useVisitor(): Visitor | null {
   const { clock } = useServices();
   const position = usePosition();
-  const isSwitchedOff = useIsLocationSwitchedOff();
   const [stalePosition, setStalePosition] = useState<DevicePosition | null>(
     null,
   );
@@ -35,9 +30,7 @@ export function useVisitor(): Visitor | null {
     }
   }, [position, clock]);
 
-  return position && !isSwitchedOff
-    ? { ...position, isStale: position === stalePosition }
-    : null;
+  return position && { ...position, isStale: position === stalePosition };
 }
 
 export interface LocationAccess {
@@ -51,7 +44,10 @@ export interface LocationAccess {
 export function useLocationAccess(): LocationAccess {
   const { permissions } = useServices();
   const permission = usePermissionStatus('location');
-  const isSwitchedOff = useIsLocationSwitchedOff();
+  const isSwitchedOff = useStore(
+    useStores().device,
+    state => state.isLocationSwitchedOff,
+  );
   const requestPermission = useRequestPermission();
   const statuses = {
     undetermined: 'unasked',
