@@ -6,7 +6,7 @@ import {
 } from 'react-native-safe-area-context';
 
 /** A phone with a notch and a home bar. */
-export const SIMULATED_INSETS = { top: 47, bottom: 24, left: 0, right: 0 };
+const SIMULATED_INSETS = { top: 47, bottom: 24, left: 0, right: 0 };
 
 export function FakeSafeAreaProvider({ children }: PropsWithChildren) {
   const { width, height } = useWindowDimensions();

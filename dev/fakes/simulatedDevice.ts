@@ -33,7 +33,7 @@ export interface DeviceEffects {
 
 export type SimulatedDevice = StoreApi<DeviceConditions & DeviceEffects>;
 
-export const DEFAULT_CONDITIONS: DeviceConditions = {
+const DEFAULT_CONDITIONS: DeviceConditions = {
   isConnected: true,
   isForeground: true,
   permissions: {

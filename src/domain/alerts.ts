@@ -1,5 +1,5 @@
 import { countDaysBetween, getLocalDate, getLocalTime } from './calendar';
-import { findById, groupBy } from './collections';
+import { findById, groupBy, moveToFront } from './collections';
 import type { Alert, Property, Severity } from './content';
 import { formatAge, formatDate, formatTime, formatWeekday } from './dateText';
 
@@ -50,10 +50,7 @@ export function groupAlertsByProperty(
         : [];
     },
   );
-  return [
-    ...groups.filter(group => group.isFavorite),
-    ...groups.filter(group => !group.isFavorite),
-  ];
+  return moveToFront(groups, group => group.isFavorite);
 }
 
 /** Returns the ids of the trails and map features that an alert closes. */

@@ -47,3 +47,11 @@ export function toggleItem<Item>(items: readonly Item[], item: Item): Item[] {
     ? items.filter(other => other !== item)
     : [...items, item];
 }
+
+/** Returns the matching items and then the others, each in their given order. */
+export function moveToFront<Item>(
+  items: readonly Item[],
+  isMatch: (item: Item) => boolean,
+): Item[] {
+  return [...items.filter(isMatch), ...items.filter(item => !isMatch(item))];
+}

@@ -30,6 +30,21 @@ export function calculateDistanceM(from: LatLng, to: LatLng): number {
   return 2 * EARTH_RADIUS_M * Math.asin(Math.sqrt(Math.min(1, haversine)));
 }
 
+/** Returns a copy of `items`, nearest to `origin` first. */
+export function sortByDistance<Item>(
+  items: readonly Item[],
+  origin: LatLng,
+  getPoint: (item: Item) => LatLng,
+): Item[] {
+  return items
+    .map(item => ({
+      item,
+      distanceM: calculateDistanceM(origin, getPoint(item)),
+    }))
+    .sort((first, second) => first.distanceM - second.distanceM)
+    .map(({ item }) => item);
+}
+
 export function calculateLengthM(
   coordinates: readonly (readonly [number, number])[],
 ): number {

@@ -1,4 +1,5 @@
 import type { CalendarDate } from './calendar';
+import { moveToFront } from './collections';
 import type { BarcodeFormat } from './passBarcode';
 
 export interface Pass {
@@ -45,10 +46,7 @@ export function getPassTitle({ holderLabel }: Pass): string {
 
 /** Valid passes first; each group keeps the order in which it was added. */
 export function sortPasses(passes: Pass[], today: CalendarDate): Pass[] {
-  return [
-    ...passes.filter(pass => !isPassExpired(pass, today)),
-    ...passes.filter(pass => isPassExpired(pass, today)),
-  ];
+  return moveToFront(passes, pass => !isPassExpired(pass, today));
 }
 
 /** Replaces the pass with the same id, or else appends `pass`. */

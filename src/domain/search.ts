@@ -1,6 +1,6 @@
 import { memoizeByIdentity } from './collections';
 import type { Property, PropertyType } from './content';
-import { calculateDistanceM, type LatLng } from './distance';
+import { sortByDistance, type LatLng } from './distance';
 
 export interface SearchFilters {
   query: string;
@@ -48,13 +48,7 @@ const getEntriesByName = memoizeByIdentity(
 
 const getDistanceSorter = memoizeByIdentity((entries: SearchEntry[]) =>
   memoizeByIdentity((position: LatLng) =>
-    entries
-      .map(entry => ({
-        entry,
-        distanceM: calculateDistanceM(position, entry.property),
-      }))
-      .sort((first, second) => first.distanceM - second.distanceM)
-      .map(({ entry }) => entry),
+    sortByDistance(entries, position, entry => entry.property),
   ),
 );
 

@@ -1,5 +1,6 @@
 import simplify from 'simplify-js';
 import type { Trail } from './content';
+import { getLngScale } from './map/bounds';
 
 const TOLERANCE_PX = 0.6;
 
@@ -10,7 +11,7 @@ export function buildTrailShapePath(
   height: number,
 ): string {
   const referenceLat = segments[0]?.coordinates[0]?.[1] ?? 0;
-  const lngScale = Math.cos((referenceLat * Math.PI) / 180);
+  const lngScale = getLngScale(referenceLat);
   const lines = segments.map(({ coordinates }) =>
     coordinates.map(([lng, lat]) => ({ x: lng * lngScale, y: -lat })),
   );

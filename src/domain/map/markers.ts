@@ -164,8 +164,12 @@ export function selectMarkers(
     selectPins(window, properties),
     selectFeatureMarkers(window, sources),
   ].flat();
-  const seenIds = new Set<string>();
-  return candidates
-    .filter(({ id }) => !seenIds.has(id) && seenIds.add(id))
-    .slice(0, MAX_MARKER_COUNT);
+  // The selection is also among the pins or features, and segments share ends.
+  const markersById = new Map<string, MapMarker>();
+  for (const marker of candidates) {
+    if (!markersById.has(marker.id)) {
+      markersById.set(marker.id, marker);
+    }
+  }
+  return [...markersById.values()].slice(0, MAX_MARKER_COUNT);
 }

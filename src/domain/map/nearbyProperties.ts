@@ -1,5 +1,5 @@
 import type { Bounds, Property } from '../content';
-import { calculateDistanceM, type LatLng } from '../distance';
+import { sortByDistance, type LatLng } from '../distance';
 import {
   clampToBounds,
   getBoundsAround,
@@ -27,12 +27,10 @@ function findNearestMapIds(
   const entries = [];
   for (const { id, mapBounds } of properties) {
     if (mapBounds && isIncluded(mapBounds)) {
-      const edge = clampToBounds(origin, mapBounds);
-      entries.push({ id, distanceM: calculateDistanceM(origin, edge) });
+      entries.push({ id, edge: clampToBounds(origin, mapBounds) });
     }
   }
-  return entries
-    .sort((first, second) => first.distanceM - second.distanceM)
+  return sortByDistance(entries, origin, entry => entry.edge)
     .slice(0, MAX_LOADED_MAP_COUNT)
     .map(({ id }) => id);
 }

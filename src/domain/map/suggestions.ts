@@ -1,4 +1,4 @@
-import { memoizeByIdentity } from '../collections';
+import { memoizeByIdentity, moveToFront } from '../collections';
 import type { Property } from '../content';
 import type { LatLng } from '../distance';
 import { normalizeSearchText, searchProperties } from '../search';
@@ -19,10 +19,7 @@ export function suggestProperties(
     position,
   );
   const text = normalizeSearchText(query);
-  const isNameMatch = (property: Property) =>
-    getSearchName(property).includes(text);
-  return [
-    ...results.filter(isNameMatch),
-    ...results.filter(property => !isNameMatch(property)),
-  ];
+  return moveToFront(results, property =>
+    getSearchName(property).includes(text),
+  );
 }

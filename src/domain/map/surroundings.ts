@@ -2,7 +2,7 @@ import CheapRuler from 'cheap-ruler';
 import { addDays, getLocalTime, MINUTES_PER_DAY } from '../calendar';
 import type { MapFeature, MapFeatureKind } from '../content';
 import { formatTime } from '../dateText';
-import { calculateDistanceM, type LatLng } from '../distance';
+import { calculateDistanceM, sortByDistance, type LatLng } from '../distance';
 import { getSunTimes } from '../sun';
 import type { IndexedMap } from './indexedMap';
 import { NEARBY_RADIUS_M } from './nearbyProperties';
@@ -34,16 +34,14 @@ export function findNearestFeature(
   position: LatLng,
   closedFeatureIds: ReadonlySet<string>,
 ): MapFeature | undefined {
-  return maps
+  const candidates = maps
     .flatMap(map => map.mapFeatures)
     .filter(feature => feature.kind === kind)
-    .filter(feature => !closedFeatureIds.has(feature.id))
-    .map(feature => ({
-      feature,
-      distanceM: calculateDistanceM(position, feature),
-    }))
-    .filter(({ distanceM }) => distanceM <= NEARBY_RADIUS_M)
-    .sort((first, second) => first.distanceM - second.distanceM)[0]?.feature;
+    .filter(feature => !closedFeatureIds.has(feature.id));
+  const [nearest] = sortByDistance(candidates, position, feature => feature);
+  return nearest && calculateDistanceM(position, nearest) <= NEARBY_RADIUS_M
+    ? nearest
+    : undefined;
 }
 
 /** "2 hr 5 min", "2 hr" or "45 min". */

@@ -70,7 +70,7 @@ export function findNearestTrailPoint(
   return null;
 }
 
-/** Returns null when the visitor is away from `trail`, or the fix is too vague. */
+/** Returns null when the visitor is away from `trail`, or the fix is inaccurate. */
 export function locateOnTrail(
   maps: readonly IndexedMap[],
   trail: Trail,

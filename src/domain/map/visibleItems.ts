@@ -1,5 +1,5 @@
 import type { Bounds, MapFeature, Property, Trail } from '../content';
-import { calculateDistanceM, type LatLng } from '../distance';
+import { sortByDistance, type LatLng } from '../distance';
 import { containsPoint } from './bounds';
 import type { IndexedMap } from './indexedMap';
 
@@ -29,13 +29,10 @@ export function findVisibleItems(
   return {
     trails: sortByName([...new Set(segments.map(({ trail }) => trail))]),
     features: sortByName(features.map(({ feature }) => feature)),
-    properties: properties
-      .filter(property => containsPoint(bounds, property))
-      .map(property => ({
-        property,
-        distanceM: calculateDistanceM(center, property),
-      }))
-      .sort((first, second) => first.distanceM - second.distanceM)
-      .map(({ property }) => property),
+    properties: sortByDistance(
+      properties.filter(property => containsPoint(bounds, property)),
+      center,
+      property => property,
+    ),
   };
 }
