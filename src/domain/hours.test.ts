@@ -152,6 +152,35 @@ describe('rules', () => {
   });
 });
 
+describe('February 29', () => {
+  const LEAP_DAY = '2028-02-29T12:00-05:00';
+  const winter = createHoursRule({
+    close: '16:00',
+    seasonStart: '11-01',
+    seasonEnd: '02-28',
+  });
+  const summer = createHoursRule({
+    close: '20:00',
+    seasonStart: '03-01',
+    seasonEnd: '10-31',
+  });
+
+  test('between two adjoining seasons has the hours of the earlier one', () => {
+    expect(getSummary({ hours: [winter, summer] }, LEAP_DAY)).toBe(
+      'Open until 4 PM',
+    );
+  });
+
+  test('belongs to a season that starts on it', () => {
+    const hours = [winter, { ...summer, seasonStart: '02-29', open: '13:00' }];
+    expect(getSummary({ hours }, LEAP_DAY)).toBe('Closed until 1 PM');
+  });
+
+  test('after the only season is closed', () => {
+    expect(getState({ hours: [winter] }, LEAP_DAY)).toBe('closed');
+  });
+});
+
 describe('sunrise and sunset', () => {
   const daylight = {
     ...ALBANY,

@@ -7,9 +7,9 @@ import {
 } from './calendar';
 import type { Alert, Property } from './content';
 import {
+  getDayRules,
   getDaySchedule,
-  isInSeason,
-  isRuleForDate,
+  getSeasonRules,
   shiftBoundary,
   type Boundary,
   type Interval,
@@ -115,9 +115,9 @@ function findClosedNote(
   { hours }: ScheduledProperty,
   today: CalendarDate,
 ): string | null {
-  const seasonRules = hours.filter(rule => isInSeason(rule, today));
+  const seasonRules = getSeasonRules(hours, today);
   const candidates = [
-    ...hours.filter(rule => isRuleForDate(rule, today)),
+    ...getDayRules(hours, today),
     ...(seasonRules.length > 0 ? seasonRules : hours),
   ];
   return candidates.find(rule => rule.closedNote)?.closedNote ?? null;

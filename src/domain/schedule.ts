@@ -36,19 +36,43 @@ const NOON = '12:00';
 /** A closing time before this, after a sunrise opening, is on the next day. */
 const END_OF_NIGHT = '04:00';
 
-export function isInSeason(rule: HoursRule, date: CalendarDate): boolean {
-  const { seasonStart, seasonEnd } = rule;
+function isInSeason(
+  { seasonStart, seasonEnd }: HoursRule,
+  monthDay: string,
+): boolean {
   if (!seasonStart || !seasonEnd) {
     return true;
   }
-  const monthDay = date.slice(5);
   return seasonStart <= seasonEnd
     ? seasonStart <= monthDay && monthDay <= seasonEnd
     : seasonStart <= monthDay || monthDay <= seasonEnd;
 }
 
-export function isRuleForDate(rule: HoursRule, date: CalendarDate): boolean {
-  return isInSeason(rule, date) && rule.daysOfWeek.includes(getWeekday(date));
+/**
+ * Seasons that change on March 1 are meant to leave no gap, so February 29 then
+ * has the rules of February 28.
+ */
+export function getSeasonRules(
+  rules: readonly HoursRule[],
+  date: CalendarDate,
+): HoursRule[] {
+  const monthDay = date.slice(5);
+  const isLeapDayGap =
+    monthDay === '02-29' &&
+    rules.some(rule => rule.seasonStart === '03-01') &&
+    !rules.some(rule => rule.seasonStart === '02-29');
+  return rules.filter(rule =>
+    isInSeason(rule, isLeapDayGap ? '02-28' : monthDay),
+  );
+}
+
+export function getDayRules(
+  rules: readonly HoursRule[],
+  date: CalendarDate,
+): HoursRule[] {
+  return getSeasonRules(rules, date).filter(rule =>
+    rule.daysOfWeek.includes(getWeekday(date)),
+  );
 }
 
 /**
@@ -126,7 +150,7 @@ export function getDaySchedule(
     ) ?? null;
   const writtenTimes = exception
     ? getExceptionTimes(exception)
-    : property.hours.filter(rule => isRuleForDate(rule, date));
+    : getDayRules(property.hours, date);
   const intervals = writtenTimes
     .map(times => resolveInterval(times, property, date))
     .filter(({ open, close }) => open.minutes < close.minutes)
