@@ -158,6 +158,16 @@ describe('location', () => {
     expect(phone.device.getState().settingsOpenCount).toBe(1);
   });
 
+  test('with the phone\'s switch off, "Near me" leads to the system settings', async () => {
+    const { device } = await launchApp({
+      path: 'explore',
+      permissions: { location: 'granted' },
+      isLocationSwitchedOff: true,
+    });
+    await pressButton('Near me');
+    expect(device.getState().settingsOpenCount).toBe(1);
+  });
+
   test('updates stop on a tab that shows no distance', async () => {
     const phone = await openExplore({
       position,

@@ -37,6 +37,16 @@ test('the spotlight card opens its event', async () => {
   ).toBeVisible();
 });
 
+test('the card of an all-day spotlight event gives no start time', async () => {
+  const event = createEvent({
+    isSpotlight: true,
+    start: '2027-06-12T00:00:00-04:00',
+    end: '2027-06-12T23:59:00-04:00',
+  });
+  await launchApp({ content: { ...content, events: [event] } });
+  expect(screen.getByText(/^Sat, Jun 12 · All day · /)).toBeVisible();
+});
+
 test.each(['Spotlight event', 'Must-sees'])(
   '"%s" is hidden when there is none',
   async text => {

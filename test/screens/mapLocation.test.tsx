@@ -1,13 +1,16 @@
 import { screen } from '@testing-library/react-native';
+import { createFakePhone } from '../../dev/fakes/fakePhone';
 import {
   advanceTime,
   getListedNames,
   pressButton,
   pressControl,
+  renderApp,
   simulateChange,
 } from '../support/app';
 import { createMapFeature, createProperty } from '../support/factories';
 import {
+  CONTENT,
   getMapProps,
   launchMap,
   locateAt,
@@ -234,6 +237,19 @@ describe('Where am I', () => {
     expect(phone.links.sharedTexts).toEqual([
       'My location: 42.01000, -73.99000\nAccurate to 30 ft, as of 10 AM',
     ]);
+  });
+
+  test('does not call a map that is not downloaded empty', async () => {
+    const phone = createFakePhone({ content: CONTENT, ...locateAt(42.03) });
+    phone.server.mapFault = 'unreachable';
+    await renderApp(phone);
+    await pressControl('tab', 'Map');
+
+    await pressButton('Where am I');
+
+    expect(
+      screen.getAllByText("The map here isn't downloaded yet"),
+    ).toHaveLength(3);
   });
 
   test('says so when nothing is mapped nearby', async () => {
