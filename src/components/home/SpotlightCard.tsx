@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { formatTime } from '../../domain/dateText';
 import { findSpotlight } from '../../domain/events';
-import { formatEventDates } from '../../domain/eventText';
+import { formatEventDates, formatEventStartTime } from '../../domain/eventText';
 import { joinDetails } from '../../domain/labels';
 import { useCollection } from '../../hooks/useCatalog';
 import { useNow } from '../../hooks/useDevice';
@@ -25,7 +24,7 @@ export function SpotlightCard() {
   if (!listing) {
     return null;
   }
-  const { event, property, start } = listing;
+  const { event, property } = listing;
   return (
     <Touchable
       onPress={() => navigation.navigate('EventDetail', { eventId: event.id })}
@@ -45,7 +44,7 @@ export function SpotlightCard() {
           <AppText variant="label" color="onImage" numberOfLines={3}>
             {joinDetails(
               formatEventDates(listing),
-              formatTime(start.minuteOfDay),
+              formatEventStartTime(listing),
               property.name,
             )}
           </AppText>
