@@ -30,13 +30,16 @@ export function NearbyRows({
   position: LatLng;
   content: MapContent;
 }) {
-  const { maps, closedTrailIds, closedFeatureIds } = content;
+  const { maps, missingIds, closedTrailIds, closedFeatureIds } = content;
   const { clock } = useServices();
   const units = useSetting('units');
   const { selectTrail, showFeature } = useMapActions();
   const daylight = describeDaylight(position, useNow(), clock.getTimeZone());
   const trailPoint = findNearestTrailPoint(maps, position, NEARBY_RADIUS_M);
-  const absenceText = `None mapped within ${formatDistance(NEARBY_RADIUS_M, units)}`;
+  const absenceText =
+    missingIds.length > 0
+      ? "The map here isn't downloaded yet"
+      : `None mapped within ${formatDistance(NEARBY_RADIUS_M, units)}`;
   const trailSymbol = (
     <MapSymbol icon={Footprints} color={LIGHT_COLORS.accent} />
   );
