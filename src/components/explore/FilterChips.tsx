@@ -2,12 +2,9 @@ import Clock from 'lucide-react-native/icons/clock';
 import Navigation from 'lucide-react-native/icons/navigation';
 import { toggleItem } from '../../domain/collections';
 import { PROPERTY_TYPE_LABELS, PROPERTY_TYPES } from '../../domain/labels';
+import { useLocationAccess } from '../../hooks/map/useVisitor';
 import { useCollection } from '../../hooks/useCatalog';
 import type { Explore } from '../../hooks/useExplore';
-import {
-  usePermissionStatus,
-  useRequestPermission,
-} from '../../hooks/usePermission';
 import { RegionChips } from '../catalog/RegionChips';
 import { Chip } from '../common/Chip';
 import { getAmenityIcon, PROPERTY_TYPE_ICONS } from '../property/propertyIcons';
@@ -65,11 +62,10 @@ export function OpenNowChip({ filters, setFilters }: FilterProps) {
   );
 }
 
-/** Offers distance sorting, until location is permitted. */
+/** Offers distance sorting, until location is on. */
 export function NearMeChip() {
-  const status = usePermissionStatus('location');
-  const requestPermission = useRequestPermission();
-  if (status === null || status === 'granted') {
+  const { status, enableLocation } = useLocationAccess();
+  if (status === 'checking' || status === 'on') {
     return null;
   }
   return (
@@ -77,7 +73,7 @@ export function NearMeChip() {
       role="button"
       label="Near me"
       icon={Navigation}
-      onPress={() => requestPermission('location')}
+      onPress={enableLocation}
     />
   );
 }
