@@ -5,6 +5,7 @@ import MapIcon from 'lucide-react-native/icons/map';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import WalletCards from 'lucide-react-native/icons/wallet-cards';
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useOpenTab } from '../../hooks/useOpenTab';
 import { createThemedStyles } from '../../styles/theme';
 import { RADII, SPACING } from '../../styles/tokens';
@@ -16,6 +17,7 @@ export function QuickLinks() {
   const styles = useStyles();
   const navigation = useNavigation();
   const openTab = useOpenTab();
+  const isLargeText = useIsLargeText();
   const links = [
     {
       label: 'Explore',
@@ -46,12 +48,17 @@ export function QuickLinks() {
           key={label}
           aria-label={label}
           onPress={onPress}
-          style={styles.link}
+          style={[styles.link, isLargeText && styles.wideLink]}
         >
           <View style={styles.tile}>
             <Icon icon={icon} size={24} color="accent" />
           </View>
-          <AppText variant="caption" style={styles.label}>
+          <AppText
+            variant="caption"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            style={styles.label}
+          >
             {label}
           </AppText>
         </Touchable>
@@ -62,14 +69,15 @@ export function QuickLinks() {
 
 const useStyles = createThemedStyles(colors =>
   StyleSheet.create({
-    // With large text the links wrap onto a second line.
+    // With large text the links wrap onto further lines.
     links: {
       flexDirection: 'row',
       flexWrap: 'wrap',
       gap: SPACING.sm,
       paddingTop: SPACING.xs,
     },
-    link: { flexGrow: 1, minWidth: '17%', gap: 6 },
+    link: { flexGrow: 1, flexBasis: '10%', gap: 6 },
+    wideLink: { flexBasis: '40%' },
     tile: {
       height: 54,
       alignItems: 'center',
