@@ -30,7 +30,7 @@ const LOW_CONTRAST_LAYERS = { light: 'satellite', dark: 'topo' };
 export function MapHeader({ isMapMissing }: { isMapMissing: boolean }) {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
-  const { search, showProperty, reportLayout } = useMapActions();
+  const { setQuery, showProperty, reportLayout } = useMapActions();
   const query = useMapState(state => state.query);
   const isSearching = useMapState(state => state.isSearching);
   const mapHeight = useMapState(state => state.size.height);
@@ -65,7 +65,7 @@ export function MapHeader({ isMapMissing }: { isMapMissing: boolean }) {
           isFloating
           label="Find a place"
           value={query}
-          onChangeText={search}
+          onChangeText={setQuery}
           onSubmitEditing={() => results[0] && chooseProperty(results[0])}
         />
         {isSearching ? (

@@ -127,7 +127,7 @@ function createMapActions({ getState, setState }: StoreApi<MapState>) {
         select(null, keepFollowing({ kind: 'free' }));
       }
     },
-    search(query: string) {
+    setQuery(query: string) {
       setState({ query, isSearching: query.trim() !== '' });
     },
     reportCamera(camera: Camera) {
