@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { moveToFront } from '../../domain/collections';
 import type { Property } from '../../domain/content';
 import { formatCount } from '../../domain/labels';
 import { useActiveAlerts } from '../../hooks/useCatalog';
@@ -19,10 +20,7 @@ export function PropertyAlerts({
 }: PropertyAlertsProps) {
   const [isShowingAll, setIsShowingAll] = useState(false);
   const activeAlerts = useActiveAlerts(property.id);
-  const alerts = [
-    ...activeAlerts.filter(({ id }) => id === openedAlertId),
-    ...activeAlerts.filter(({ id }) => id !== openedAlertId),
-  ];
+  const alerts = moveToFront(activeAlerts, ({ id }) => id === openedAlertId);
   const shownAlerts = isShowingAll
     ? alerts
     : alerts.slice(0, INITIAL_ALERT_COUNT);
