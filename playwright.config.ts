@@ -8,8 +8,13 @@ export default defineConfig({
   testMatch: '*.spec.ts',
   globalSetup: './e2e/support/globalSetup.ts',
   outputDir: `test-results/${PORT_BASE}`,
-  // All specs share one database, and the stack's processes need the other cores.
-  workers: 1,
+  // The stack's processes need the other cores.
+  workers: '50%',
+  projects: [
+    // These specs share one database, so they run one at a time.
+    { name: 'stack', testIgnore: '**/screens.spec.ts', workers: 1 },
+    { name: 'screens', testMatch: 'screens.spec.ts' },
+  ],
   forbidOnly: Boolean(process.env.CI),
   timeout: 180_000,
   expect: { timeout: 30_000 },
