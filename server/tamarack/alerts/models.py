@@ -53,7 +53,9 @@ class AlertGroup(ContentRecord):
     # Ending a group sets this to the current time.
     expires_at: Mapped[datetime | None]
 
-    alerts: Mapped[list[Alert]] = relationship(cascade="all, delete-orphan", lazy="selectin")
+    alerts: Mapped[list[Alert]] = relationship(
+        cascade="all, delete-orphan", lazy="selectin", passive_deletes=True
+    )
     trail: Mapped[Trail | None] = relationship()
     map_feature: Mapped[MapFeature | None] = relationship()
 

@@ -1,9 +1,11 @@
-from sqlalchemy import or_, select
+from sqlalchemy import Text, func, insert, inspect, literal, or_, select
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Session, selectinload, undefer
 
 from tamarack.alerts.models import Alert, AlertGroup
 from tamarack.alerts.schemas import AlertGroupFields, AlertGroupInput, AlertGroupQuery, Severity
 from tamarack.clock import get_current_time
+from tamarack.content.models import generate_id
 from tamarack.content.writer import ContentWriter, get_changes
 from tamarack.editing.listing import RecordPage, contains_word, fetch_page, matches_property_name
 from tamarack.editing.records import check_references, get_column_values, get_record, save_record
@@ -53,6 +55,19 @@ def check_target(
         raise FieldError(field, f"Choose a {model.noun} of this property.")
 
 
+def create_alert_group(writer: ContentWriter, group: AlertGroup, body: AlertGroupFields) -> None:
+    """Insert the alerts in one statement: for thousands of properties, the ORM is too slow."""
+    save_record(writer, group, get_column_values(body, exclude=["property_ids"]))
+    writer.session.flush()
+    alert_ids = [generate_id() for _ in body.property_ids]
+    rows = select(
+        literal(group.id),
+        func.unnest(literal(alert_ids, ARRAY(Text))),
+        func.unnest(literal(body.property_ids, ARRAY(Text))),
+    )
+    writer.session.execute(insert(Alert).from_select(["group_id", "id", "property_id"], rows))
+
+
 def save_alert_group(
     writer: ContentWriter, group: AlertGroup, body: AlertGroupFields
 ) -> AlertGroup:
@@ -66,7 +81,10 @@ def save_alert_group(
     is_escalation = body.severity == Severity.CLOSURE and group.severity != Severity.CLOSURE
     # True for a new or restarted group too. A corrected text alone is not worth a push.
     has_new_audience = not group.is_active or not set(body.property_ids) <= set(group.property_ids)
-    save_record(writer, group, get_column_values(body))
+    if inspect(group).transient:
+        create_alert_group(writer, group, body)
+    else:
+        writer.update(group, **get_column_values(body))
     group = get_alert_group(session, group.id)
     if group.is_active and (is_escalation or has_new_audience):
         enqueue_alert_push(session, group, is_escalation=is_escalation)

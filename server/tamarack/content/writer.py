@@ -7,6 +7,7 @@ from typing import Any, TypeVar
 
 from sqlalchemy.orm import Session
 
+from tamarack.alerts.models import AlertGroup
 from tamarack.content.cascades import apply_deletion_cascades, refresh_property_maps
 from tamarack.content.collections import Collection
 from tamarack.content.models import ContentRecord, generate_id
@@ -72,6 +73,9 @@ class ContentWriter:
         field_changes = {name: (value, None) for name, value in record.get_history_values().items()}
         self.history.add_entry(HistoryAction.DELETED, record, field_changes)
         self._track(record)
+        if isinstance(record, AlertGroup):
+            # The foreign key deletes unloaded alerts at once. The ORM would delete each by itself.
+            self.session.expire(record, ["alerts"])
         self.session.delete(record)
         self.changed_collections |= apply_deletion_cascades(self.session, record)
 
