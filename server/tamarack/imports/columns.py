@@ -15,8 +15,10 @@ from tamarack.imports.vocabulary import YES_NO
 PROFILE_VALUE_LENGTH = 80
 MAX_PROFILE_VALUES = 50
 MAX_HEADER_LENGTH = 200
+# A shapefile cuts its column names off at this length.
+DBF_HEADER_LENGTH = 10
 # WKT, or a pair of numbers. A "Location" column just as often holds an address.
-GEOMETRY_TEXT = re.compile(r"SRID=|[A-Z ]+\(\s*[-(\d]|\W{0,2}\d+[.°][^a-df-rt-z]+$", re.IGNORECASE)
+GEOMETRY_TEXT = re.compile(r"SRID=|[A-Z ]+\(\s*[-(\d]|[\WNS]{0,2}\d+[.° ]([\d\W]|[NSEWº])+$", re.I)
 
 
 @dataclass(frozen=True)
@@ -75,23 +77,35 @@ def find_header(columns: Collection[Column], name: str) -> str:
     raise FileError(f"There is no column {quote(name)}. This file has: {format_list(headers)}.")
 
 
-def suggest_header(field: ImportField, columns: list[Column]) -> str | None:
-    """Return the best header for `field`, preferring columns that have values."""
+def is_cut_from(column: Column, key: str) -> bool:
+    """Return True for "SURFACE_TY" and "surfacetype". A "PROPERTY_N" of numbers is no name."""
+    return (
+        len(column.header) == DBF_HEADER_LENGTH
+        and " " not in column.header
+        and key.startswith(get_name_key(column.header))
+        and not (key.endswith(("name", "url")) and (column.is_numeric or column.is_yes_no))
+    )
+
+
+def rank_headers(field: ImportField, columns: list[Column]) -> list[str]:
+    """Return the headers that suit `field`, best first, preferring columns that have values."""
     candidates = [
         column
         for key in field.header_keys
         for column in columns
-        if key in get_header_keys(column.header)
+        if key in get_header_keys(column.header) or is_cut_from(column, key)
     ]
     if field is GEOMETRY:
         candidates = [
             column for column in candidates if any(map(GEOMETRY_TEXT.match, column.value_counts))
         ]
     if field.name == "name":
+        # "Campground" heads a list of names in one file, and a yes/no column in another.
+        candidates = [item for item in candidates if item.is_numeric or not item.is_yes_no]
         # In "Region, Name" and in "Region, ID", the numbers are never the names.
         candidates.sort(key=lambda column: column.is_numeric)
     candidates.sort(key=lambda column: not column.value_counts)
-    return candidates[0].header if candidates else None
+    return [column.header for column in candidates]
 
 
 def map_columns(
@@ -105,5 +119,5 @@ def map_columns(
     for field in fields:
         if field.name not in headers:
             unused = [column for column in columns if column.header not in headers.values()]
-            headers[field.name] = suggest_header(field, unused) or ""
+            headers[field.name] = next(iter(rank_headers(field, unused)), "")
     return {field.name: headers[field.name] for field in fields if headers[field.name]}

@@ -36,6 +36,7 @@ class PlanContext:
     amenity_headers: list[str] = field(default_factory=list)
     value_mappings: list[ValueMapping] = field(default_factory=list)
     rejections: list[Rejection] = field(default_factory=list)
+    rejected_rows: list[Row] = field(default_factory=list)
     notes: list[str] = field(default_factory=list)
     # For each note about several rows, the number of rows with each name.
     row_notes: dict[str, Counter[str]] = field(default_factory=dict)
@@ -54,6 +55,7 @@ class PlanContext:
 
     def reject(self, row: Row, error: RowError) -> None:
         header = self.headers.get(error.field or "")
+        self.rejected_rows.append(row)
         self.rejections.append(
             Rejection(location=row.location, header=header, message=str(error), option=error.option)
         )

@@ -19,7 +19,23 @@ UNIX_TIME = re.compile(r"(\d{10})(\d{3})?")
 RANGE_SEPARATOR = re.compile(r"\s*(?:[-–—]|\bto\b)\s*", re.IGNORECASE)
 # Without seconds or a "T", "10:00-11:00" is a range, which a parser would read as an offset.
 TIME_RANGE = re.compile(r"(?<![T:\d])\d{1,2}(:\d\d|(:\d\d)? ?[ap]\.?m\.?) ?[-–] ?\d", re.IGNORECASE)
-MERIDIEM = re.compile(r"[ap]\.?m\.?$", re.IGNORECASE)
+MERIDIEM = re.compile(r"[ap]\.?(m\.?)?$", re.IGNORECASE)
+# A time of day, with its UTC offset if it has one.
+CLOCK_TIME = re.compile(
+    r"(?:T\d{4,6}|\d{1,2}(?:[:h]\d\d(?::\d\d(?:[.,]\d+)?)?| ?[ap]\.?m?\b))"
+    r"(?: ?[ap]\.?m?\.?)?(?: ?(?:GMT|UTC)? ?[-+]\d{1,2}(?::?\d\d)?\b)?",
+    re.IGNORECASE,
+)
+# Three numbers with one separator, eight digits, or a month's name between a day and a year.
+WHOLE_DATE = re.compile(
+    r"\d+([/. -]) ?\d+\1 ?\d+|\d{8}|\d\D*(jan|feb|mar|apr|may|ju[nl]|aug|sep|oct|nov|dec)\D*\d",
+    re.IGNORECASE,
+)
+# An event at "2:00" is seldom at night, and one at "7:00" is as often in the evening.
+AMBIGUOUS_TIME = re.compile(r"(?<![\d:+-])[1-7]:\d\d(?![:\d]* ?[ap])", re.IGNORECASE)
+AFTERNOON_TIME = re.compile(r"(?<![\d:+])(1[3-9]|2[0-3]):\d\d")
+NAMED_TIME = re.compile(r"(?:\b12(?::00)? ?|\b)(noon|midnight)\b", re.IGNORECASE)
+CALENDAR_WORDS = parser.parserinfo()
 NAMED_TIMES = {"noon": "12:00 PM", "midnight": "12:00 AM"}
 MAX_DATE_LENGTH = 100
 # A component that differs between the results for these two defaults is absent from the text.
@@ -43,6 +59,34 @@ def detect_date_order(texts: Iterable[str]) -> DateOrder | None:
         if (first > 12) != (second > 12):
             orders.add(DateOrder.DAY_FIRST if first > 12 else DateOrder.MONTH_FIRST)
     return orders.pop() if len(orders) == 1 else None
+
+
+def replace_named_times(text: str) -> str:
+    return NAMED_TIME.sub(lambda match: NAMED_TIMES[match[1].lower()], text)
+
+
+def has_partial_date(text: str, field_name: str) -> bool:
+    """Raise RowError if `text` has more numbers than one date and one time.
+
+    dateutil finds a use for every number: it reads "May 14-16, 2027" as 20:27 on May 14, 2016.
+    """
+    date_text, time_count = CLOCK_TIME.subn(" ", text)
+    numbers = re.findall(r"\d+", date_text)
+    has_month_name = any(map(CALENDAR_WORDS.month, re.findall("[A-Za-z]+", date_text)))
+    component_count = len(numbers) + has_month_name
+    if time_count > 1 or component_count > 3:
+        message = f"{quote(text)} has more than one date or time."
+        raise RowError(
+            field_name, f"{message} Put an end in its own column, a repeat in its own row."
+        )
+    has_full_year = component_count == 3 and any(len(number) == 4 for number in numbers)
+    return component_count > 0 and not has_full_year and not WHOLE_DATE.search(date_text)
+
+
+def check_weekday(text: str, day: date, field_name: str) -> None:
+    weekdays = {CALENDAR_WORDS.weekday(word) for word in re.findall("[A-Za-z]+", text)}
+    if weekdays - {None, day.weekday()}:
+        raise RowError(field_name, f"{quote(text)} names the wrong weekday: {day} is a {day:%A}.")
 
 
 def is_day_first(text: str, field_name: str, order: DateOrder | None) -> bool:
@@ -69,7 +113,6 @@ def parse_with_defaults(text: str, zone: ZoneInfo, day_first: bool) -> DateParts
             return None
         raise ValueError(f"time zone {name} is not the property's")
 
-    text = re.sub("noon|midnight", lambda match: NAMED_TIMES[match[0].lower()], text, flags=re.I)
     # dateutil reads "GMT-5" as POSIX does, with the opposite sign.
     text = re.sub(r"(?:GMT|UTC)(?=[-+])", "", text)
     first, second = (
@@ -95,18 +138,25 @@ def parse_date_parts(
         return DateParts(value.date(), None if serial.is_integer() else value.time())
     if TIME_RANGE.search(text):
         raise RowError(field_name, f"{quote(text)} is a range. Put its end in a column of its own.")
+    if len(text) > MAX_DATE_LENGTH:
+        raise RowError(field_name, f"{quote(text)} is too long for a date or time.")
+    text = replace_named_times(text)
+    if has_partial_date(text, field_name):
+        return DateParts(None, None)
     day_first = is_day_first(text, field_name, order)
     try:
-        if len(text) <= MAX_DATE_LENGTH:
-            return parse_with_defaults(text, zone, day_first)
-    except (ArithmeticError, ValueError):
-        pass
-    raise RowError(field_name, f"{quote(text)} isn’t a valid date or time in {zone.key}.")
+        parts = parse_with_defaults(text, zone, day_first)
+    except (ArithmeticError, ValueError) as error:
+        message = f"{quote(text)} isn’t a valid date or time in {zone.key}."
+        raise RowError(field_name, message) from error
+    if parts.day:
+        check_weekday(text, parts.day, field_name)
+    return parts
 
 
 def split_time_range(text: str) -> tuple[str, str]:
     """Split "10 AM - 2 PM" or "1-3 PM". The second text is empty unless `text` is a range."""
-    start, *rest = RANGE_SEPARATOR.split(text)
+    start, *rest = RANGE_SEPARATOR.split(replace_named_times(text))
     if len(rest) != 1:
         return text, ""
     end = rest[0]

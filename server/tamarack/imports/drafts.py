@@ -12,6 +12,7 @@ from tamarack.editing.records import get_column_values
 from tamarack.events.models import Event
 from tamarack.imports.context import PlanContext
 from tamarack.imports.errors import RowError
+from tamarack.imports.readers.markup import HTML_TAG, read_description
 from tamarack.imports.readers.source import Row
 from tamarack.imports.text import quote
 from tamarack.map_features.models import MapFeature
@@ -23,6 +24,7 @@ from tamarack.validation_messages import describe_validation_error
 
 ImportedRecord = Region | Property | Trail | MapFeature | Event
 Record = TypeVar("Record", bound=ImportedRecord)
+Child = TypeVar("Child", Trail, MapFeature)
 
 RECORD_ID = re.compile(r"[A-Za-z0-9_-]{1,64}")
 DOMAIN_START = re.compile(r"[\w-]+(\.[\w-]+)*\.[a-z]{2,}(/|$)", re.IGNORECASE)
@@ -75,6 +77,17 @@ def get_url(context: PlanContext, row: Row, field_name: str) -> str:
     """Return the cell, with a scheme added to an address such as "parks.example.org/lake"."""
     text = context.get_line(row, field_name)
     return f"https://{text}" if DOMAIN_START.match(text) else text
+
+
+def get_description(context: PlanContext, row: Row, field_name: str) -> str:
+    """Return the cell as plain text. In an export, markup is text that staff typed."""
+    text = context.get_text(row, field_name)
+    is_html = "record_id" not in context.headers and HTML_TAG.search(text)
+    return read_description(text)["Description"] if is_html else text
+
+
+def has_same_property(draft: Draft[Child], record: Child) -> bool:
+    return "property_id" not in draft.stated or draft.record.property_id == record.property_id
 
 
 def remove_repeated_rows(

@@ -2,6 +2,8 @@
 
 import re
 from collections import Counter
+from datetime import timedelta
+from zoneinfo import ZoneInfo
 
 import numpy as np
 import shapely
@@ -9,19 +11,23 @@ from pyproj import CRS
 from shapely.errors import ShapelyError
 from sqlalchemy import select
 
+from tamarack.clock import get_current_time
 from tamarack.imports.context import PlanContext
 from tamarack.imports.errors import FileError, RowError
 from tamarack.imports.limits import check_vertex_count
-from tamarack.imports.numbers import parse_coordinate
+from tamarack.imports.numbers import MAX_NUMBER_LENGTH, parse_position
 from tamarack.imports.projections import parse_crs_code, reproject
 from tamarack.imports.readers.source import Part, PartType, Row, build_part
 from tamarack.imports.schemas import Position
 from tamarack.imports.spatial import PositionSet
 from tamarack.imports.text import format_count, quote
 from tamarack.properties.models import Property
+from tamarack.settings import get_settings
 
 WKT_SRID = re.compile(r"SRID=(\d+);", re.IGNORECASE)
-COORDINATE_PAIR = re.compile(r"[(\[]?([^,;]+)[,;]([^,;)\]]+)[)\]]?")
+WKT_START = re.compile(r"[A-Za-z]{2}")
+# Between a latitude and a longitude, in order of precedence.
+PAIR_SEPARATORS = (r";", r"(?<=\d)\s+(?=[EW]\s*\d)", r"(?<=[NS])[\s,]+(?=\d.*[EW]$)", r",", r"\s+")
 PART_TYPES_BY_DIMENSION = (PartType.POINT, PartType.LINE, PartType.AREA)
 MAX_WKT_COLLECTIONS = 100
 SELECT_POSITIONS = select(Property.lng, Property.lat)
@@ -29,6 +35,7 @@ WGS_84_DEFINITIONS = ("OGC:CRS84", "EPSG:4326")
 ANTARCTIC_LATITUDE = -60
 # A position this far from the known ones is tested for a transposition or a lost sign.
 REMOTE_DISTANCE_M = 1_000_000
+MAX_MERIDIAN_DISTANCE_DEGREES = 45
 IMPORT_HINTS = {
     PartType.POINT: "Import the file as map features or properties to add those.",
     PartType.LINE: "Import the file as trails to add those.",
@@ -60,24 +67,26 @@ def parse_wkt(text: str) -> list[Part]:
     return parts
 
 
+def parse_coordinate_pair(text: str) -> Position:
+    if len(text) <= 2 * MAX_NUMBER_LENGTH:
+        for separator in PAIR_SEPARATORS:
+            if len(pair := re.split(separator, text.strip("()[] "))) == 2:
+                return parse_position(pair[0].strip(), pair[1].strip(), "geometry")
+    raise RowError("geometry", f"{quote(text)} isn’t a latitude and a longitude, or WKT.")
+
+
 def read_geometry_cells(context: PlanContext, row: Row, *, prefer_wkt: bool) -> None:
     lat_text, lng_text = context.get_text(row, "lat"), context.get_text(row, "lng")
     text = context.get_text(row, "geometry")
     if text and (prefer_wkt or not (lat_text or lng_text)):
-        pair = None if text[0].isalpha() else COORDINATE_PAIR.fullmatch(text)
-        if pair is None:
+        if WKT_START.match(text):
             if srid := WKT_SRID.match(text):
                 row.crs, text = parse_crs_code(srid[1]), text[srid.end() :]
             row.parts = parse_wkt(text)
-            return
-        lat = parse_coordinate(pair[1].strip(), "geometry", "lat")
-        lng = parse_coordinate(pair[2].strip(), "geometry", "lng")
+        else:
+            row.parts = [build_part(PartType.POINT, [parse_coordinate_pair(text)])]
     elif lat_text or lng_text:
-        lat = parse_coordinate(lat_text, "lat", "lat")
-        lng = parse_coordinate(lng_text, "lng", "lng")
-    else:
-        return
-    row.parts = [build_part(PartType.POINT, [(lng, lat)])]
+        row.parts = [build_part(PartType.POINT, [parse_position(lat_text, lng_text)])]
 
 
 def read_table_geometry(context: PlanContext, *, prefer_wkt: bool) -> None:
@@ -118,6 +127,11 @@ def select_parts(context: PlanContext, part_types: list[PartType]) -> None:
     ]
 
 
+def measure_area(part: Part) -> float:
+    """Return square degrees, which suffice to compare neighboring areas, or 0 for a point."""
+    return shapely.Polygon(part.coordinates).area if len(part.coordinates) > 3 else 0
+
+
 def get_position(part: Part) -> Position:
     """Return a point, the middle vertex of a line, or a position inside an area."""
     if part.type is PartType.AREA and len(part.coordinates) > 3:
@@ -133,6 +147,8 @@ class GeometryChecker:
         self.field_name = "lat" if "lat" in context.headers else "geometry"
         positions = [(lng, lat) for lng, lat in context.session.execute(SELECT_POSITIONS)]
         self.known_positions = PositionSet(positions or get_median_positions(context.rows))
+        # In a first import, only the operator's time zone tells where the properties are.
+        self.has_only_time_zone = not positions and "time_zone" not in context.headers
 
     def get_parts(self, row: Row) -> list[Part]:
         if not row.parts:
@@ -177,16 +193,33 @@ class GeometryChecker:
         message = f"Latitude {lat:.10g} and longitude {lng:.10g} look swapped."
         return RowError(self.field_name, message)
 
+    def _describe_lost_sign(self, lng: float) -> RowError:
+        field_name = "lng" if self.field_name == "lat" else self.field_name
+        return RowError(field_name, f"Longitude {lng:.10g} seems to lack its minus sign.")
+
     def _check_plausibility(self, lng: float, lat: float) -> None:
         if lat < ANTARCTIC_LATITUDE and abs(lng) <= 90:
             raise self._describe_transposition(lng, lat)
+        if (
+            self.has_only_time_zone
+            and lng > 0
+            and is_in_time_zone(-lng)
+            and not is_in_time_zone(lng)
+        ):
+            raise self._describe_lost_sign(lng)
         if self.known_positions.has_position_within((lng, lat), REMOTE_DISTANCE_M):
             return
         if self.known_positions.has_position_within((lat, lng), REMOTE_DISTANCE_M / 2):
             raise self._describe_transposition(lng, lat)
         if lng > 0 and self.known_positions.has_position_within((-lng, lat), REMOTE_DISTANCE_M / 2):
-            field_name = "lng" if self.field_name == "lat" else self.field_name
-            raise RowError(field_name, f"Longitude {lng:.10g} seems to lack its minus sign.")
+            raise self._describe_lost_sign(lng)
+
+
+def is_in_time_zone(lng: float) -> bool:
+    """Return True if `lng` is roughly where the sun agrees with the operator's clocks."""
+    offset = get_current_time().astimezone(ZoneInfo(get_settings().time_zone)).utcoffset()
+    meridian = (offset or timedelta()) / timedelta(days=1) * 360
+    return abs((lng - meridian + 180) % 360 - 180) <= MAX_MERIDIAN_DISTANCE_DEGREES
 
 
 def get_median_positions(rows: list[Row]) -> list[Position]:

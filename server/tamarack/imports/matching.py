@@ -22,6 +22,8 @@ Extent = tuple[float, float, float, float]
 Matches = dict[Draft[Record], Record]
 
 SAME_NAME_DISTANCE_M = 1000
+# Two positions in one large park lie this far apart.
+SAME_PROPERTY_DISTANCE_M = 30_000
 METERS_PER_DEGREE = radians(EARTH_RADIUS_M)
 MAX_CANDIDATES_PER_DRAFT = 8
 
@@ -140,11 +142,13 @@ def match_drafts(
     records: Sequence[Record],
     rules: Sequence[MatchRule[Record]],
     is_similar: Callable[[Record, Record], bool] = lambda draft, record: True,
+    later_edition_rules: Sequence[MatchRule[Record]] = (),
 ) -> Matches[Record]:
     """Match by Tamarack ID, then by the file's id and name, by each of `rules`, and by id alone.
 
     `is_similar` tells whether two records with one external id can be the same thing. Drafts
-    that repeat a Tamarack ID are rejected, and removed from `drafts`.
+    that repeat a Tamarack ID are rejected, and removed from `drafts`. `later_edition_rules` are
+    too loose for an unrelated file, so they apply last, and only if most drafts have matched.
     """
     context.report_progress(ImportStage.MATCHING, 0)
     reject_repeated_record_ids(context, drafts)
@@ -171,4 +175,8 @@ def match_drafts(
         apply_rule(rule, drafts, records, matches)
     # An id renames a record only if no row claims it: one inserted row shifts every row number.
     matched_ids = {record.id for record in matches.values()}
-    return {d: record for d, record in id_matches.items() if record.id not in matched_ids} | matches
+    matches = {d: item for d, item in id_matches.items() if item.id not in matched_ids} | matches
+    if len(drafts) / 2 < len(matches) < len(drafts):
+        for rule in later_edition_rules:
+            apply_rule(rule, drafts, records, matches)
+    return matches

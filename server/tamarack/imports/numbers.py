@@ -4,6 +4,7 @@ import re
 import unicodedata
 
 from tamarack.imports.errors import RowError
+from tamarack.imports.schemas import Position
 from tamarack.imports.text import quote
 
 DECIMAL = re.compile(r"[-+]?(\d+\.?\d*|\.\d+)(e[-+]?\d{1,2})?", re.IGNORECASE)
@@ -15,13 +16,19 @@ DEGREES_MINUTES_SECONDS = re.compile(
 )
 HEMISPHERES = {"lat": "NS", "lng": "EW"}
 MAX_NUMBER_LENGTH = 50
+# No angle is this large, even with a typo.
+MIN_PROJECTED_MAGNITUDE = 10_000
+
+
+def parse_grouped_integer(text: str) -> float | None:
+    return float(re.sub(r"[,. ]", "", text)) if GROUPED_INTEGER.fullmatch(text) else None
 
 
 def parse_decimal(text: str) -> float | None:
     """Read a single comma as a decimal comma, and other separators as thousands separators."""
     if text.count(",") + text.count(".") > 1 or " " in text:
-        if GROUPED_INTEGER.fullmatch(text):
-            return float(re.sub(r"[,. ]", "", text))
+        if (integer := parse_grouped_integer(text)) is not None:
+            return integer
         separator_index = max(text.rfind(","), text.rfind("."))
         whole, fraction = text[:separator_index], text[separator_index + 1 :]
         if not GROUPED_INTEGER.fullmatch(whole):
@@ -57,3 +64,13 @@ def parse_coordinate(text: str, field_name: str, axis: str) -> float:
         noun = "latitude" if axis == "lat" else "longitude"
         raise RowError(field_name, f"{quote(text)} isn’t a {noun}.")
     return number
+
+
+def parse_position(lat_text: str, lng_text: str, field_name: str | None = None) -> Position:
+    """`field_name` is that of the one cell which holds both coordinates, if there is one."""
+    lat = parse_coordinate(lat_text, field_name or "lat", "lat")
+    lng = parse_coordinate(lng_text, field_name or "lng", "lng")
+    # Beside a projected coordinate, the one comma of "512,345" separates thousands.
+    if max(abs(lat), abs(lng)) >= MIN_PROJECTED_MAGNITUDE and "," in lat_text and "," in lng_text:
+        return parse_grouped_integer(lng_text) or lng, parse_grouped_integer(lat_text) or lat
+    return lng, lat

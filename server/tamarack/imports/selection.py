@@ -2,12 +2,13 @@
 
 from dataclasses import replace
 
-from tamarack.imports.columns import find_field, map_columns, profile_columns
+from tamarack.imports.columns import find_field, map_columns, profile_columns, rank_headers
 from tamarack.imports.context import PlanContext
 from tamarack.imports.errors import FileError
 from tamarack.imports.fields import FIELDS, POSITION_FIELDS
 from tamarack.imports.geometry import read_table_geometry, select_parts
 from tamarack.imports.planners.trail_lines import join_vertex_rows
+from tamarack.imports.readers.files import GROUP_HEADERS
 from tamarack.imports.readers.source import Layer, PartType
 from tamarack.imports.schemas import ImportKind
 from tamarack.imports.text import format_list, get_name_key, quote
@@ -45,6 +46,21 @@ def check_required_columns(context: PlanContext) -> None:
             raise FileError(message, "columns")
 
 
+def fill_from_synonyms(context: PlanContext) -> None:
+    """Give a row that lacks a mapped column, as in another layer, the cell of a synonym."""
+    used_headers = {*context.headers.values(), *GROUP_HEADERS}
+    unused = [column for column in context.columns if column.header not in used_headers]
+    for field in context.fields:
+        header = context.headers.get(field.name)
+        if header is None or not (synonyms := rank_headers(field, unused)):
+            continue
+        for row in context.rows:
+            synonym = next((item for item in synonyms if row.cells.get(item)), None)
+            if synonym and header not in row.cells:
+                row.cells[header] = row.cells[synonym]
+                context.add_row_note(f"Read in place of {quote(header)}", quote(synonym))
+
+
 def select_rows(context: PlanContext) -> None:
     """Set the rows, columns, fields and headers of `context`."""
     kind = context.options.kind
@@ -65,6 +81,8 @@ def select_rows(context: PlanContext) -> None:
         if is_table or (field not in POSITION_FIELDS and field.name != "sequence")
     ]
     context.headers = map_columns(context.fields, context.columns, context.options)
+    if len(layers) > 1:
+        fill_from_synonyms(context)
     for name in context.options.values:
         find_field(FIELDS[kind], name)
 

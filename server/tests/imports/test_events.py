@@ -38,6 +38,8 @@ def import_events(headers, *rows, **options):
         "Friday, May 14, 2027 at 2:30 p.m.",
         "14-May-27 14:30",
         "14 May 2027 14:30 GMT-4",
+        "20270514T183000Z",
+        "2027/05/14 18:30:00+00",
         "46521.604167",
         "1810319400000",
     ],
@@ -67,6 +69,8 @@ def test_workbook_date_and_time_cells():
         ("Date;Time", "2027-05-14;11-1 pm", 2),
         ("Date;Time", "2027-05-14;10:00-11:00", 1),
         ("Date;Time", "2027-05-14;10 am to noon", 2),
+        ("Date;Time", "2027-05-14;10-12 noon", 2),
+        ("Date;Time", "2027-05-14;1:00-3:00p", 2),
         ("Date;Start;End", "2027-05-14;2:30 PM;4:30 PM", 2),
         ("Start;End", "2027-05-14 22:00;1:00 AM", 3),
         ("Start;End", "2027-05-14;2027-05-15", 48 - 1 / 60),
@@ -111,6 +115,17 @@ def test_time_is_local_to_the_property():
         ("2027-05-14 14:30 PST", "isn’t a valid date or time in America/New_York"),
         ("2027-03-14 02:30", "clocks change"),
         ("2027-05-14 10:00-11:00", "is a range"),
+        ("May 14-16, 2027", "more than one date or time"),
+        ("14-16 May 2027", "more than one date or time"),
+        ("May 14 and 21, 2027", "more than one date or time"),
+        ("May 14, 2027 10-2pm", "more than one date or time"),
+        ("5/14/2027 10am, 2pm", "more than one date or time"),
+        ("5/14/2027 - 5/16/2027", "more than one date or time"),
+        ("May 14-16", "needs a day, a month and a year"),
+        ("May 14 and 21", "needs a day, a month and a year"),
+        ("5/14-16", "needs a day, a month and a year"),
+        ("Monday, May 14, 2027", "is a Friday"),
+        ("May 14, 2027 2:00", "Add AM or PM"),
         ("", "missing"),
     ],
 )
@@ -172,3 +187,47 @@ def test_imported_spotlight_replaces_the_current_one(park):
     import_events("Start;Spotlight", "2127-05-14;yes")
 
     assert [event.title for event in list_records(Event) if event.is_spotlight] == ["Owl Walk"]
+
+
+@pytest.mark.parametrize("text", ["10am and 2pm", "10:00 11:00", "10, 2pm"])
+def test_several_times_in_one_cell_are_rejected(text):
+    report = import_events("Date;Time", f"2027-05-14;{text}")
+
+    assert get_only_rejection(report).header == "Time"
+
+
+@pytest.mark.parametrize("text", ["1:00-3:00", "7:00"])
+def test_time_that_may_be_morning_or_afternoon_is_rejected(text):
+    report = import_events("Date;Time", f"2027-05-14;{text}")
+
+    assert "Add AM or PM" in get_only_rejection(report).message
+
+
+def test_another_row_settles_the_24_hour_clock():
+    import_events("Start", "2027-05-14 7:00", "2027-05-15 19:00")
+
+    assert min(event.start for event in list_records(Event)).hour == 11
+
+
+def test_date_without_a_time_keeps_the_times_that_staff_entered():
+    import_events("Start", "2027-05-14")
+    update_record(get_only_record(Event), start=START, end=START + timedelta(hours=2))
+
+    assert get_counts(import_events("Start", "2027-05-14")) == {"unchanged": 1}
+
+
+def test_all_day_replaces_the_times():
+    import_events("Date;Time", "2027-05-14;2:30-4:30 PM")
+
+    import_events("Date;Time", "2027-05-14;All day")
+
+    event = get_only_record(Event)
+    assert event.end - event.start == timedelta(hours=23, minutes=59)
+
+
+def test_all_day_event_that_gets_a_time_does_not_last_into_the_next_day():
+    import_events("Start", "2027-05-14")
+
+    import_events("Start", "2027-05-14 14:30")
+
+    assert get_only_record(Event).end == START

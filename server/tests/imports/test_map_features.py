@@ -2,7 +2,7 @@ import pytest
 
 from tamarack.map_features.models import MapFeature
 from tests.factories import update_record
-from tests.imports.files import build_geojson, build_point
+from tests.imports.files import build_geojson, build_kml, build_point
 from tests.imports.support import get_counts, get_only_record, import_content
 
 pytestmark = pytest.mark.usefixtures("park")
@@ -78,3 +78,47 @@ def test_importing_again_keeps_what_staff_entered(source):
     update_record(get_only_record(MapFeature), name="Bathhouse", kind="restroom", accessible=True)
 
     assert get_counts(import_points(build_point(type=source))) == {"unchanged": 1}
+
+
+def import_placemark(html, **extended_data):
+    items = (
+        f'<Data name="{key}"><value>{text}</value></Data>' for key, text in extended_data.items()
+    )
+    placemark = (
+        f"<Placemark><name>North Lot</name><description><![CDATA[{html}]]></description>"
+        f"<ExtendedData>{''.join(items)}</ExtendedData>"
+        "<Point><coordinates>-74,42,0</coordinates></Point></Placemark>"
+    )
+    import_content("map-features", build_kml(placemark))
+
+
+def test_my_maps_description_loses_the_repeated_columns():
+    import_placemark("description: 40 spaces<br>Owner: DNR", description="40 spaces", Owner="DNR")
+
+    assert get_only_record(MapFeature).description == "40 spaces"
+
+
+def test_my_maps_description_of_columns_alone_is_empty():
+    import_placemark("Owner: DNR<br>Notes: ", Owner="DNR", Notes="")
+
+    assert get_only_record(MapFeature).description == ""
+
+
+def test_blank_extended_data_keeps_the_placemark_name():
+    import_placemark("", Name="")
+
+    assert get_only_record(MapFeature).name == "North Lot"
+
+
+@pytest.mark.parametrize(
+    ("name", "lat"),
+    [("Alder Overlook", 42.02), ("Birch Overlook", 42.00001)],
+    ids=["moved 2 km", "renamed and moved 1 m"],
+)
+def test_later_edition_of_a_file_updates_a_changed_feature(name, lat):
+    others = [build_point(NEARBY, name=name) for name in ("Gate", "Well")]
+    import_points(*others, build_point(name="Alder Overlook"))
+
+    report = import_points(*others, build_point((-74, lat), name=name))
+
+    assert get_counts(report) == {"unchanged": 2, "updated": 1}

@@ -224,3 +224,66 @@ def test_importing_again_keeps_what_staff_entered():
     update_record(get_only_record(Property), summary="Quiet.", phone="555-0100", type="trail")
 
     assert get_counts(import_properties(content)) == {"unchanged": 1}
+
+
+@pytest.mark.parametrize(
+    "text", ["42°30'00.0\"N 74°15'00.0\"W", "N42 30.000, W74 15.000", "42.5 -74.25", "N42.5 W74.25"]
+)
+def test_position_in_one_cell(text):
+    import_properties(f"Name\tGPS\nElm\t{text}")
+
+    record = get_only_record(Property)
+    assert (record.lat, record.lng) == (42.5, -74.25)
+
+
+def test_easting_with_one_thousands_separator():
+    import_properties('Name,Easting,Northing\nElm,"500,000","4,650,000"', crs="EPSG:26918")
+
+    # The central meridian of UTM zone 18.
+    assert get_only_record(Property).lng == pytest.approx(-75, abs=0.001)
+
+
+def test_first_file_without_minus_signs_is_found_by_the_time_zone():
+    report = import_properties("Name,Lat,Lon\nElm,42 30 00,74 15 00")
+
+    assert "minus sign" in get_only_rejection(report).message
+
+
+def test_yes_no_column_is_never_the_name():
+    report = import_properties("Label,Campground,Lat,Lon\nElm,Y,42,-74\nOak,N,43,-74")
+
+    assert "No column was found for “Name”" in report.problem
+
+
+def test_html_summary_becomes_text():
+    import_properties("Name,Lat,Lon,Summary\nElm,42,-74,<p>Bluffs &amp; lake.</p><p>Quiet.</p>")
+
+    assert get_only_record(Property).summary == "Bluffs & lake.\nQuiet."
+
+
+def test_parcels_with_one_name_become_one_property_in_the_largest():
+    small = "POLYGON ((-74.1 42, -74.099 42, -74.099 42.001, -74.1 42.001, -74.1 42))"
+    large = "POLYGON ((-74.01 42, -73.99 42, -74 42.02, -74.01 42))"
+
+    import_properties(f"Name;WKT\nElm;{small}\nElm;{large}")
+
+    assert get_only_record(Property).lng == pytest.approx(-74)
+
+
+@pytest.mark.parametrize(
+    "row",
+    ["Elm State Park,42.05,-74", "Elm State Historic Site,42,-74", "Alder State Park,42.0002,-74"],
+    ids=["moved 5 km", "redesignated", "renamed and moved 20 m"],
+)
+def test_later_edition_of_a_file_updates_a_changed_property(row):
+    first_rows = "Name,Lat,Lon\nOak,43,-74\nFir,44,-74\n"
+    import_properties(f"{first_rows}Elm State Park,42,-74")
+
+    assert get_counts(import_properties(first_rows + row)) == {"unchanged": 2, "updated": 1}
+
+
+@pytest.mark.usefixtures("park")
+def test_new_property_with_an_existing_name_is_reported():
+    report = import_properties("Name,Lat,Lon\nCedar Falls State Park,43,-74")
+
+    assert any("already has the name" in note for note in report.notes)

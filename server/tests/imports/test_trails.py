@@ -4,7 +4,14 @@ from tamarack.alerts.models import AlertGroup
 from tamarack.trails.geometry import build_segment
 from tamarack.trails.models import Trail
 from tests.factories import create_alert_group, create_property, create_trail, update_record
-from tests.imports.files import DETACHED_LINE, EAST_LINE, NORTH_LINE, build_geojson, build_line
+from tests.imports.files import (
+    DETACHED_LINE,
+    EAST_LINE,
+    NORTH_LINE,
+    build_geojson,
+    build_line,
+    build_zip,
+)
 from tests.imports.support import (
     get_counts,
     get_only_record,
@@ -196,3 +203,56 @@ def test_new_nearer_property_causes_no_duplicate():
     create_property(name="Elm", lng=-73.99)
 
     assert get_counts(import_lines(build_line(name="Gorge"))) == {"unchanged": 1}
+
+
+@pytest.mark.parametrize("name", ["Gorge", None])
+def test_skipped_row_removes_no_segment(name):
+    import_lines(build_line(EAST_LINE, name=name), build_line(NORTH_LINE, name=name))
+    broken = build_line(name=name) | {"geometry": None}
+
+    import_lines(build_line(EAST_LINE, name=name), broken, skip_rejected=True)
+
+    assert get_only_record(Trail).segment_count == 2
+
+
+def test_headers_cut_to_ten_characters_are_recognized():
+    import_lines(build_line(TRAIL_DIFF="Moderate", SURFACE_TY="Rock"))
+
+    trail = get_only_record(Trail)
+    assert (trail.difficulty, trail.surface) == ("moderate", "Rock")
+
+
+def test_layers_may_name_one_field_differently():
+    layers = {
+        "a.geojson": build_geojson(build_line(EAST_LINE, TRAIL_NAME="Gorge")),
+        "b.geojson": build_geojson(build_line(DETACHED_LINE, Name="Rim")),
+    }
+
+    import_content("trails", build_zip(layers))
+
+    assert [trail.name for trail in list_records(Trail)] == ["Gorge", "Rim"]
+
+
+def test_download_that_arcgis_cut_short_is_reported():
+    content = build_geojson(build_line(), properties={"exceededTransferLimit": True})
+
+    assert any("incomplete" in note for note in import_content("trails", content).notes)
+
+
+def test_later_edition_of_a_file_updates_a_trail_that_was_renamed_and_extended():
+    others = [build_line(DETACHED_LINE, name=name) for name in ("Fern", "Moss")]
+    import_lines(*others, build_line(NORTH_LINE, name="Gorge"))
+
+    report = import_lines(
+        *others, *(build_line(line, name="Rim") for line in (NORTH_LINE, EAST_LINE))
+    )
+
+    assert get_counts(report) == {"unchanged": 2, "updated": 1}
+
+
+def test_unrelated_trail_that_shares_a_line_replaces_nothing():
+    import_lines(build_line(NORTH_LINE, name="Gorge"))
+
+    report = import_lines(*(build_line(line, name="Rim") for line in (NORTH_LINE, EAST_LINE)))
+
+    assert get_counts(report) == {"created": 1}

@@ -1,5 +1,5 @@
 import re
-from datetime import date, datetime, time, timedelta
+from datetime import UTC, date, datetime, time, timedelta
 from zoneinfo import ZoneInfo
 
 from sqlalchemy import select
@@ -12,6 +12,8 @@ from tamarack.imports.changes import Change, build_changes
 from tamarack.imports.choices import map_flags
 from tamarack.imports.context import PlanContext
 from tamarack.imports.dates import (
+    AFTERNOON_TIME,
+    AMBIGUOUS_TIME,
     DateParts,
     build_instant,
     detect_date_order,
@@ -21,6 +23,7 @@ from tamarack.imports.dates import (
 from tamarack.imports.drafts import (
     Draft,
     build_draft,
+    get_description,
     get_stated_values,
     get_url,
     remove_repeated_rows,
@@ -33,10 +36,12 @@ from tamarack.imports.readers.source import Row
 from tamarack.imports.schemas import Outcome
 from tamarack.imports.text import get_name_key, normalize_words, quote
 
+ALL_DAY = "all day"
 END_OF_DAY = time(23, 59)
 # "8 PM" to "1 AM" ends on the next day.
 EARLIEST_OVERNIGHT_START = time(17)
 LATEST_OVERNIGHT_END = time(5)
+DATE_FIELDS = ("start", "start_time", "end", "end_time")
 DAY_SECONDS = 24 * 60 * 60
 TIME_ONLY = re.compile(r"[\d:]+ ?([ap]\.?m\.?)?|noon|midnight", re.IGNORECASE)
 
@@ -54,8 +59,11 @@ class EventParser:
         self.context = context
         self.properties = PropertyFinder(context)
         self.spotlight_flags = map_flags(context, "is_spotlight")
-        texts = (context.get_line(row, name) for row in context.rows for name in ("start", "end"))
+        texts = [context.get_line(row, name) for row in context.rows for name in DATE_FIELDS]
         self.date_order = context.options.date_order or detect_date_order(texts)
+        self.has_24_hour_clock = any(map(AFTERNOON_TIME.search, texts))
+        # Drafts whose rows have dates, but neither a time nor "All day".
+        self.untimed_drafts: set[Draft[Event]] = set()
 
     def parse_row(self, row: Row) -> Draft[Event]:
         context = self.context
@@ -74,33 +82,65 @@ class EventParser:
             title=context.get_line(row, "title"),
             start=start_instant,
             end=build_end(start.day, start.time_of_day, end, zone),
-            description=context.get_text(row, "description"),
+            description=get_description(context, row, "description"),
             registration_url=get_url(context, row, "registration_url"),
             is_spotlight=self.spotlight_flags.get(context.get_line(row, "is_spotlight")),
         )
         is_all_day = start.time_of_day in (None, time.min)
         default_end = datetime.combine(start.day, END_OF_DAY, zone) if is_all_day else start_instant
         values = validate_values(EventInput, {"end": default_end} | stated)
-        return build_draft(context, row, Event(**values), stated)
+        draft = build_draft(context, row, Event(**values), stated)
+        if normalize_words(start_time_text) == ALL_DAY:
+            draft.stated.add("end")
+        elif start.time_of_day is None and end.time_of_day is None:
+            self.untimed_drafts.add(draft)
+        return draft
+
+    def keep_unstated_times(self, draft: Draft[Event], event: Event) -> None:
+        """Give `draft` the times of day and the duration of `event` that its row lacks."""
+        record, zone = draft.record, self._get_zone(event)
+        start_time, end_time = (item.astimezone(zone).time() for item in (event.start, event.end))
+        is_untimed = draft in self.untimed_drafts
+        if is_untimed:
+            record.start = replace_time_of_day(record.start, start_time, zone)
+        if "end" in draft.stated:
+            if is_untimed:
+                record.end = max(record.start, replace_time_of_day(record.end, end_time, zone))
+        elif is_untimed or record.start == event.start or start_time != time.min:
+            record.end = record.start + (event.end - event.start)
+        draft.stated.add("end")
 
     def get_day_key(self, event: Event) -> tuple[str, str, date]:
-        zone = ZoneInfo(self.properties.by_id[event.property_id].time_zone)
-        return event.property_id, get_name_key(event.title), event.start.astimezone(zone).date()
+        day = event.start.astimezone(self._get_zone(event)).date()
+        return event.property_id, get_name_key(event.title), day
+
+    def _get_zone(self, event: Event) -> ZoneInfo:
+        return ZoneInfo(self.properties.by_id[event.property_id].time_zone)
+
+    def _parse_text(self, text: str, field_name: str, zone: ZoneInfo) -> DateParts:
+        parts = parse_date_parts(text, field_name, zone, self.date_order)
+        if not self.has_24_hour_clock and AMBIGUOUS_TIME.search(text):
+            raise RowError(field_name, f"{quote(text)} could be morning or later. Add AM or PM.")
+        return parts
 
     def _parse_parts(self, row: Row, field_name: str, time_text: str, zone: ZoneInfo) -> DateParts:
         """Combine the cell of `field_name` with the separate time of day in `time_text`."""
         parts = DateParts(None, None)
         if text := self.context.get_line(row, field_name):
-            parts = parse_date_parts(text, field_name, zone, self.date_order)
+            parts = self._parse_text(text, field_name, zone)
             if parts.day is None and not is_time_only(text, parts):
                 raise RowError(field_name, f"{quote(text)} needs a day, a month and a year.")
-        if time_text and normalize_words(time_text) != "all day":
+        if time_text and normalize_words(time_text) != ALL_DAY:
             time_field = f"{field_name}_time"
-            day, time_of_day = parse_date_parts(time_text, time_field, zone, self.date_order)
+            day, time_of_day = self._parse_text(time_text, time_field, zone)
             if time_of_day is None:
                 raise RowError(time_field, f"{quote(time_text)} isn’t a time, such as 2:30 PM.")
             parts = DateParts(day or parts.day, time_of_day)
         return parts
+
+
+def replace_time_of_day(instant: datetime, time_of_day: time, zone: ZoneInfo) -> datetime:
+    return datetime.combine(instant.astimezone(zone).date(), time_of_day, zone).astimezone(UTC)
 
 
 def is_time_only(text: str, parts: DateParts) -> bool:
@@ -155,7 +195,5 @@ def plan_events(context: PlanContext) -> list[Change]:
     same_day = MatchRule(parser.get_day_key, get_start_extent, DAY_SECONDS, is_geographic=False)
     matches = match_drafts(context, drafts, events, [same_day], is_similar)
     for draft, event in matches.items():
-        if "end" not in draft.stated:
-            draft.record.end = draft.record.start + (event.end - event.start)
-            draft.stated.add("end")
+        parser.keep_unstated_times(draft, event)
     return [*move_spotlight(context, drafts, matches), *build_changes(drafts, matches)]

@@ -5,18 +5,24 @@ from sqlalchemy import select
 from tamarack.imports.changes import Change, build_changes
 from tamarack.imports.choices import get_chosen_targets, map_categories, map_flags
 from tamarack.imports.context import PlanContext
-from tamarack.imports.drafts import Draft, build_draft, get_stated_values, validate_values
+from tamarack.imports.drafts import (
+    Draft,
+    build_draft,
+    get_description,
+    get_stated_values,
+    has_same_property,
+    validate_values,
+)
 from tamarack.imports.geometry import GeometryChecker, get_position
 from tamarack.imports.matching import (
     SAME_NAME_DISTANCE_M,
+    SAME_PROPERTY_DISTANCE_M,
     MatchRule,
     get_point_extent,
     match_drafts,
 )
 from tamarack.imports.parents import PropertyFinder
-from tamarack.imports.readers.gpx import SYMBOL_HEADER
-from tamarack.imports.readers.kml import FOLDER_HEADER
-from tamarack.imports.readers.shapefiles import LAYER_HEADER
+from tamarack.imports.readers.files import GROUP_HEADERS
 from tamarack.imports.readers.source import Part, Row
 from tamarack.imports.text import get_name_key
 from tamarack.imports.vocabulary import FEATURE_KINDS
@@ -26,16 +32,12 @@ from tamarack.trails.geometry import calculate_distance_m
 
 # Two features called "Restroom" that are farther apart than this are different restrooms.
 GENERIC_NAME_DISTANCE_M = 50
-GROUP_HEADERS = (FOLDER_HEADER, LAYER_HEADER, SYMBOL_HEADER)
+RESURVEY_DISTANCE_M = 3
 UNNAMED_FEATURE = "Point of interest"
 
 
 def measure_distance_m(first: MapFeature, second: MapFeature) -> float:
     return calculate_distance_m((first.lng, first.lat), (second.lng, second.lat))
-
-
-def has_same_property(draft: Draft[MapFeature], record: MapFeature) -> bool:
-    return "property_id" not in draft.stated or draft.record.property_id == record.property_id
 
 
 def is_moved(draft: Draft[MapFeature], record: MapFeature) -> bool:
@@ -54,6 +56,12 @@ def is_similar(draft: MapFeature, record: MapFeature) -> bool:
     return measure_distance_m(draft, record) <= max_distance_m
 
 
+MOVED_RULE = MatchRule[MapFeature](
+    lambda item: (item.property_id, get_name_key(item.name)),
+    get_point_extent,
+    SAME_NAME_DISTANCE_M,
+    is_moved,
+)
 RULES = [
     MatchRule[MapFeature](
         lambda item: (item.lat, item.lng, item.name, item.kind, item.description),
@@ -63,11 +71,12 @@ RULES = [
         lambda item: (item.lat, item.lng, get_name_key(item.name)), accept=has_same_property
     ),
     MatchRule[MapFeature](lambda item: (item.lat, item.lng), get_point_extent, accept=is_renamed),
+    MOVED_RULE,
+]
+LATER_EDITION_RULES = [
+    replace(MOVED_RULE, max_gap=SAME_PROPERTY_DISTANCE_M),
     MatchRule[MapFeature](
-        lambda item: (item.property_id, get_name_key(item.name)),
-        get_point_extent,
-        SAME_NAME_DISTANCE_M,
-        is_moved,
+        lambda item: (item.property_id, item.kind), get_point_extent, RESURVEY_DISTANCE_M
     ),
 ]
 
@@ -100,7 +109,7 @@ class MapFeatureParser:
             kind=self._get_stated_kind(name, source),
             lat=lat,
             lng=lng,
-            description=context.get_text(row, "description"),
+            description=get_description(context, row, "description"),
             accessible=self.accessibility.get(context.get_line(row, "accessible")),
         )
         kind = stated.get("kind")
@@ -142,4 +151,5 @@ def plan_map_features(context: PlanContext) -> list[Change]:
     parser = MapFeatureParser(context)
     drafts = [draft for group in context.parse_rows(parser.parse_row) for draft in group]
     features = context.session.scalars(select(MapFeature).order_by(MapFeature.id)).all()
-    return build_changes(drafts, match_drafts(context, drafts, features, RULES, is_similar))
+    matches = match_drafts(context, drafts, features, RULES, is_similar, LATER_EDITION_RULES)
+    return build_changes(drafts, matches)

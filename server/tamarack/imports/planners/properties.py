@@ -1,3 +1,5 @@
+from collections import defaultdict
+from collections.abc import Sequence
 from typing import Any
 
 import orjson
@@ -9,6 +11,7 @@ from tamarack.imports.context import PlanContext
 from tamarack.imports.drafts import (
     Draft,
     build_draft,
+    get_description,
     get_stated_values,
     get_url,
     remove_repeated_rows,
@@ -16,9 +19,11 @@ from tamarack.imports.drafts import (
 )
 from tamarack.imports.errors import RowError
 from tamarack.imports.fields import JSON_FIELDS
-from tamarack.imports.geometry import GeometryChecker, get_position
+from tamarack.imports.geometry import GeometryChecker, get_position, measure_area
 from tamarack.imports.matching import (
     SAME_NAME_DISTANCE_M,
+    SAME_PROPERTY_DISTANCE_M,
+    Matches,
     MatchRule,
     get_point_extent,
     match_drafts,
@@ -35,6 +40,7 @@ from tamarack.settings import get_settings
 
 # Passes validation until matching shows whether the property is new and needs a region.
 UNKNOWN_REGION_ID = "unknown"
+RESURVEY_DISTANCE_M = 50
 
 RULES = [
     MatchRule[Property](
@@ -47,6 +53,15 @@ RULES = [
     ),
     # Renamed, in the file or by staff.
     MatchRule[Property](lambda item: (item.lat, item.lng, item.type)),
+]
+LATER_EDITION_RULES = [
+    MatchRule[Property](
+        lambda item: get_name_key(item.name), get_point_extent, SAME_PROPERTY_DISTANCE_M
+    ),
+    MatchRule[Property](
+        lambda item: get_short_name_key(item.name), get_point_extent, RESURVEY_DISTANCE_M
+    ),
+    MatchRule[Property](lambda item: item.type, get_point_extent, RESURVEY_DISTANCE_M),
 ]
 
 
@@ -64,11 +79,12 @@ class PropertyParser:
         self.types = map_categories(context, "type", PROPERTY_TYPES)
         self.geometry = GeometryChecker(context)
         self.amenities = AmenityReader(context)
+        self.areas: dict[Draft[Property], float] = {}
         self.amenity_flags: dict[Draft[Property], dict[str, bool]] = {}
 
     def parse_row(self, row: Row) -> Draft[Property]:
         context = self.context
-        largest_part = max(self.geometry.get_parts(row), key=lambda part: len(part.coordinates))
+        largest_part = max(self.geometry.get_parts(row), key=measure_area)
         lng, lat = get_position(largest_part)
         stated = get_stated_values(
             name=context.get_line(row, "name"),
@@ -77,7 +93,7 @@ class PropertyParser:
             lat=lat,
             lng=lng,
             time_zone=context.get_line(row, "time_zone"),
-            summary=context.get_text(row, "summary"),
+            summary=get_description(context, row, "summary"),
             phone=context.get_line(row, "phone"),
             website_url=get_url(context, row, "website_url"),
             reservation_url=get_url(context, row, "reservation_url"),
@@ -91,6 +107,7 @@ class PropertyParser:
         record = Property(**validate_values(PropertyInput, defaults | stated))
         draft = build_draft(context, row, record, stated)
         self.amenity_flags[draft] = self.amenities.read_flags(row)
+        self.areas[draft] = measure_area(largest_part)
         return draft
 
     def _infer_type(self, row: Row) -> str:
@@ -114,12 +131,45 @@ class PropertyParser:
             raise RowError(field_name, message) from error
 
 
+def remove_smaller_parcels(
+    context: PlanContext, drafts: list[Draft[Property]], areas: dict[Draft[Property], float]
+) -> list[Draft[Property]]:
+    """A boundary file may have a row for each parcel of a property."""
+    largest: defaultdict[tuple[str, str], list[Property]] = defaultdict(list)
+    smaller = set()
+    for draft in sorted(filter(areas.get, drafts), key=lambda item: -areas[item]):
+        record = draft.record
+        namesakes = largest[get_name_key(record.name), record.type]
+        distances = (measure_distance_m(item, (record.lng, record.lat)) for item in namesakes)
+        if any(distance <= SAME_PROPERTY_DISTANCE_M for distance in distances):
+            smaller.add(draft)
+            context.add_row_note("Left out as smaller parcels of one property", record.name)
+        else:
+            namesakes.append(record)
+    return [draft for draft in drafts if draft not in smaller]
+
+
+def report_namesakes(
+    context: PlanContext,
+    drafts: list[Draft[Property]],
+    properties: Sequence[Property],
+    matches: Matches[Property],
+) -> None:
+    unmatched_names = {get_name_key(item.name) for item in set(properties) - set(matches.values())}
+    for draft in drafts:
+        if draft not in matches and get_name_key(draft.record.name) in unmatched_names:
+            note = "Added as new, although a property elsewhere already has the name"
+            context.add_row_note(note, draft.record.name)
+
+
 def plan_properties(context: PlanContext) -> list[Change]:
     properties = context.session.scalars(select(Property).order_by(Property.id)).all()
     regions = RegionFinder(context, properties)
     parser = PropertyParser(context, regions)
     drafts = remove_repeated_rows(context, context.parse_rows(parser.parse_row))
-    matches = match_drafts(context, drafts, properties, RULES, is_similar)
+    drafts = remove_smaller_parcels(context, drafts, parser.areas)
+    matches = match_drafts(context, drafts, properties, RULES, is_similar, LATER_EDITION_RULES)
+    report_namesakes(context, drafts, properties, matches)
 
     accepted = []
     for draft in drafts:

@@ -1,15 +1,15 @@
 from collections import Counter, defaultdict
 from collections.abc import Hashable
 
-from sqlalchemy import Text, any_, literal, select
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import select
 from sqlalchemy.orm import defer
 
 from tamarack.content.models import generate_id
+from tamarack.database import is_one_of
 from tamarack.imports.changes import Change, build_changes
 from tamarack.imports.choices import get_labels, map_flags, map_values
 from tamarack.imports.context import PlanContext
-from tamarack.imports.drafts import Draft, get_record_id, get_stated_values
+from tamarack.imports.drafts import Draft, get_record_id, get_stated_values, has_same_property
 from tamarack.imports.errors import RowError
 from tamarack.imports.geometry import GeometryChecker, get_position
 from tamarack.imports.matching import SAME_NAME_DISTANCE_M, Extent, MatchRule, match_drafts
@@ -37,10 +37,6 @@ def get_line_key(segment: StoredSegment) -> Hashable:
     return (*coordinates[0], *coordinates[len(coordinates) // 2], *coordinates[-1])
 
 
-def has_same_property(draft: Draft[Trail], record: Trail) -> bool:
-    return "property_id" not in draft.stated or draft.record.property_id == record.property_id
-
-
 def is_redrawn(draft: Draft[Trail], record: Trail) -> bool:
     """Unnamed trails share a name, so they must also share a line or their extent."""
     if "name" in draft.stated:
@@ -50,6 +46,13 @@ def is_redrawn(draft: Draft[Trail], record: Trail) -> bool:
         return True
     line_keys = {get_line_key(segment) for segment in draft.record.segments}
     return any(get_line_key(segment) in line_keys for segment in record.segments)
+
+
+def has_most_lines(draft: Draft[Trail], record: Trail) -> bool:
+    """Return True if `draft` has over half of the length of `record`, line for line."""
+    line_keys = {get_line_key(segment) for segment in draft.record.segments}
+    shared = (item["lengthM"] for item in record.segments if get_line_key(item) in line_keys)
+    return sum(shared) > record.length_m / 2
 
 
 RULES = [
@@ -64,6 +67,10 @@ RULES = [
     MatchRule[Trail](
         lambda item: (get_extent(item), item.segment_count), get_extent, accept=has_same_property
     ),
+]
+# Renamed and rerouted at once.
+LATER_EDITION_RULES = [
+    MatchRule[Trail](lambda item: item.property_id, get_extent, accept=has_most_lines)
 ]
 
 
@@ -174,16 +181,20 @@ def plan_trails(context: PlanContext) -> list[Change]:
         for items in group_trail_rows(context.parse_rows(parser.parse_row))
     ]
     # Geometry is loaded in one query, and only for the properties that the file concerns.
-    property_ids = literal(list({draft.record.property_id for draft in drafts}), ARRAY(Text))
     statement = select(Trail).order_by(Trail.id)
-    is_concerned = Trail.property_id == any_(property_ids)
+    is_concerned = is_one_of(Trail.property_id, {draft.record.property_id for draft in drafts})
     trails = [
         *context.session.scalars(statement.where(is_concerned)),
         *context.session.scalars(statement.where(~is_concerned).options(defer(Trail.segments))),
     ]
-    matches = match_drafts(context, drafts, trails, RULES)
+    matches = match_drafts(context, drafts, trails, RULES, later_edition_rules=LATER_EDITION_RULES)
+    rejected_names = {get_name_key(get_trail_name(context, row)) for row in context.rejected_rows}
     for draft in drafts:
-        if draft in matches:
+        if draft in matches and get_name_key(get_trail_name(context, draft.row)) in rejected_names:
+            # The rejected row's segment would otherwise be removed from the trail.
+            draft.stated -= {"segments", "difficulty", "surface", "accessible"}
+            context.add_row_note("Kept as they are, because of a rejected row", draft.record.name)
+        elif draft in matches:
             merge_segments(draft, matches[draft])
         trail_id = matches[draft].id if draft in matches else draft.record.id or generate_id()
         draft.record.id = trail_id

@@ -9,14 +9,16 @@ from zipfile import ZIP_DEFLATED, ZIP_STORED, BadZipFile, ZipFile, ZipInfo
 from tamarack.imports.errors import FileError
 from tamarack.imports.limits import check_unzipped_size
 from tamarack.imports.readers.geojson import read_geojson
-from tamarack.imports.readers.gpx import read_gpx
-from tamarack.imports.readers.kml import read_kml
+from tamarack.imports.readers.gpx import SYMBOL_HEADER, read_gpx
+from tamarack.imports.readers.kml import FOLDER_HEADER, read_kml
 from tamarack.imports.readers.markup import parse_xml
-from tamarack.imports.readers.shapefiles import COMPONENT_SUFFIXES, read_shapefile
+from tamarack.imports.readers.shapefiles import COMPONENT_SUFFIXES, LAYER_HEADER, read_shapefile
 from tamarack.imports.readers.source import Source, decode_text
 from tamarack.imports.readers.tables import read_csv, read_workbook
 
 SUPPORTED_FORMATS = "Use CSV, XLSX, GeoJSON, GPX, KML, KMZ or a zipped shapefile."
+# Columns that readers add, which describe a group of rows.
+GROUP_HEADERS = (FOLDER_HEADER, LAYER_HEADER, SYMBOL_HEADER)
 TEXT_SUFFIXES = (".csv", ".tsv", ".geojson", ".gpx", ".kml")
 ZIP_SIGNATURE = b"PK\x03\x04"
 UNSUPPORTED_SIGNATURES = {

@@ -25,6 +25,11 @@ from tamarack.imports.readers.source import (
     format_cells,
 )
 
+TRANSFER_LIMIT_NOTE = (
+    "This file is incomplete: ArcGIS stopped at its limit of features for one request. "
+    "Export the whole layer, or trails may lose segments."
+)
+
 
 def read_parts(geometry: dict[str, Any]) -> Iterator[Part]:
     coordinates: Any = geometry.get("coordinates")
@@ -93,6 +98,9 @@ def read_geojson(source: Source, name: str, text: str) -> None:
             features = document
         case _:
             raise FileError("This is JSON, but not GeoJSON. Export it again as GeoJSON or CSV.")
+    match document:
+        case {"exceededTransferLimit": True} | {"properties": {"exceededTransferLimit": True}}:
+            source.notes.append(TRANSFER_LIMIT_NOTE)
     crs = read_crs(document)
     source.add_layer(name, has_geometry=True)
     for number, feature in enumerate(features, start=1):

@@ -15,6 +15,7 @@ from tamarack.imports.readers.source import (
     build_part,
     format_cells,
 )
+from tamarack.imports.text import is_null
 
 FOLDER_HEADER = "Folder"
 PART_TYPES = {"Point": PartType.POINT, "LineString": PartType.LINE, "Polygon": PartType.AREA}
@@ -41,12 +42,24 @@ def read_parts(placemark: Element) -> Iterator[Part]:
             yield build_part(part_type, positions)
 
 
-def read_placemark(location: str, placemark: Element, folder_name: str) -> Row:
+def read_cells(placemark: Element, folder_name: str) -> dict[str, str]:
+    data = {item.get("name", ""): item.findtext("value", "") for item in placemark.iter("Data")}
+    data |= {item.get("name", ""): item.text or "" for item in placemark.iter("SimpleData")}
     cells = {"Name": placemark.findtext("name", ""), FOLDER_HEADER: folder_name}
     cells |= read_description(placemark.findtext("description", ""))
-    cells |= {item.get("name", ""): item.findtext("value", "") for item in placemark.iter("Data")}
-    cells |= {item.get("name", ""): item.text or "" for item in placemark.iter("SimpleData")}
-    row = Row(location, format_cells(cells))
+    # Google My Maps repeats every column in the description, as "column: value".
+    lines = cells["Description"].splitlines()
+    cells["Description"] = "\n".join(line for line in lines if line.partition(":")[0] not in data)
+    for header, text in data.items():
+        # My Maps has its own "description" column.
+        header = header.title() if header.title() in ("Name", "Description") else header
+        if header not in cells or not is_null(text.strip()):
+            cells[header] = text
+    return format_cells(cells)
+
+
+def read_placemark(location: str, placemark: Element, folder_name: str) -> Row:
+    row = Row(location, read_cells(placemark, folder_name))
     try:
         row.parts = list(read_parts(placemark))
     except ValueError:

@@ -1,5 +1,6 @@
-"""XML and HTML helpers of the GPX and KML readers."""
+"""Reads XML documents and HTML descriptions."""
 
+import re
 from collections.abc import Iterator
 from html.parser import HTMLParser
 from io import StringIO
@@ -12,6 +13,8 @@ from tamarack.imports.errors import FileError
 from tamarack.imports.text import collapse_whitespace
 
 XmlEvents = Iterator[tuple[str, Element]]
+
+HTML_TAG = re.compile(r"<br\s*/?>|</(p|div|span|li|a|b|i|em|strong)>", re.IGNORECASE)
 
 
 def parse_xml(text: str) -> XmlEvents:
