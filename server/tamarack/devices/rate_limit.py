@@ -1,17 +1,18 @@
 """Limits registrations per client address. Addresses stay in this process's memory."""
 
-from fastapi import HTTPException, Request
+from fastapi import HTTPException
 from limits import RateLimitItemPerMinute
 from limits.storage import MemoryStorage
 from limits.strategies import FixedWindowRateLimiter
+
+from tamarack.accounts.dependencies import ClientAddress
 
 REGISTRATION_LIMIT = RateLimitItemPerMinute(600)
 
 limiter = FixedWindowRateLimiter(MemoryStorage())
 
 
-async def limit_registrations(request: Request) -> None:
-    address = request.client.host if request.client else ""
+async def limit_registrations(address: ClientAddress) -> None:
     if not limiter.hit(REGISTRATION_LIMIT, address):
         raise HTTPException(
             429,

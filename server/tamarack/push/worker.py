@@ -34,8 +34,7 @@ BATCHES_PER_PLATFORM = 2
 WORKER_CONNECT_ARGUMENTS = CONNECT_ARGUMENTS | {
     # A plan cached while the queue was empty would scan all of it after a large expansion.
     "prepare_threshold": None,
-    # Ends a query to a database host that has vanished.
-    "tcp_user_timeout": 30_000,
+    # Detects a database host that has vanished during a query.
     "keepalives_idle": 30,
 }
 
