@@ -1,4 +1,4 @@
-import { MINUTES_PER_DAY } from './calendar';
+import { MINUTES_PER_DAY, type CalendarDate } from './calendar';
 import {
   formatDateRange,
   formatTime,
@@ -32,6 +32,17 @@ export function formatEventDates(listing: EventListing): string {
   return isMultiDay(listing)
     ? formatDateRange(listing.start.date, listing.lastDate)
     : formatWeekdayDate(listing.start.date);
+}
+
+/** Adds the year to `formatEventDates`, when it is not the year of `today`. */
+export function formatFullEventDates(
+  listing: EventListing,
+  today: CalendarDate,
+): string {
+  const year = listing.lastDate.slice(0, 4);
+  return (
+    formatEventDates(listing) + (today.startsWith(year) ? '' : `, ${year}`)
+  );
 }
 
 /** "10 AM – noon", or "Starts Sat, Jun 19 at 8 PM, ends …" for several days. */

@@ -16,10 +16,10 @@ import { PropertyCard } from '../components/property/PropertyCard';
 import { PropertyHeroScreen } from '../components/property/PropertyHeroScreen';
 import { findById } from '../domain/collections';
 import { hasEventEnded, listEvents } from '../domain/events';
-import { formatEventDates, formatEventTimes } from '../domain/eventText';
+import { formatEventTimes, formatFullEventDates } from '../domain/eventText';
 import { joinDetails } from '../domain/labels';
 import { useCollection } from '../hooks/useCatalog';
-import { useNow } from '../hooks/useDevice';
+import { useNow, useToday } from '../hooks/useDevice';
 import { useExternalLinks } from '../hooks/useExternalLinks';
 import { buildEventUrl } from '../navigation/deepLinks';
 import type { StackScreenProps } from '../navigation/routes';
@@ -27,6 +27,7 @@ import type { StackScreenProps } from '../navigation/routes';
 export function EventDetailScreen({ route }: StackScreenProps<'EventDetail'>) {
   const { openDirections, openWebUrl } = useExternalLinks();
   const now = useNow();
+  const today = useToday();
   const event = findById(useCollection('events'), route.params.eventId);
   const [listing] = listEvents(
     event ? [event] : [],
@@ -37,7 +38,7 @@ export function EventDetailScreen({ route }: StackScreenProps<'EventDetail'>) {
   }
   const { property } = listing;
   const { title, description, registrationUrl } = event;
-  const dates = formatEventDates(listing);
+  const dates = formatFullEventDates(listing, today);
   const times = formatEventTimes(listing);
   const hasEnded = hasEventEnded(event, now);
   const canRegister = registrationUrl !== null && !hasEnded;

@@ -101,3 +101,12 @@ test('an open event that is deleted says so', async () => {
   await simulateChange(() => phone.server.publish({ events: [] }));
   expect(screen.getByText('This event is no longer listed.')).toBeVisible();
 });
+
+test('an event in another year shows that year', async () => {
+  await launchApp({
+    content,
+    path: 'events/kites',
+    now: '2026-12-01T14:00:00Z',
+  });
+  expect(screen.getByText('Sun, Jul 4, 2027')).toBeVisible();
+});

@@ -2,7 +2,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import Navigation from 'lucide-react-native/icons/navigation';
 import { toggleItem } from '../../domain/collections';
 import { PROPERTY_TYPE_LABELS, PROPERTY_TYPES } from '../../domain/labels';
-import { useLocationAccess } from '../../hooks/map/useVisitor';
+import { useLocationAccess } from '../../hooks/useLocationAccess';
 import { useCollection } from '../../hooks/useCatalog';
 import type { Explore } from '../../hooks/useExplore';
 import { RegionChips } from '../catalog/RegionChips';

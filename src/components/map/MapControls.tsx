@@ -6,7 +6,7 @@ import Signpost from 'lucide-react-native/icons/signpost';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useMapActions, useMapState } from '../../hooks/map/mapStore';
 import type { Panel } from '../../hooks/map/mapStore';
-import { useLocationAccess } from '../../hooks/map/useVisitor';
+import { useLocationAccess } from '../../hooks/useLocationAccess';
 import { SPACING } from '../../styles/tokens';
 import { IconButton } from '../common/IconButton';
 

@@ -8,11 +8,8 @@ import {
   formatWalkingDistance,
 } from '../../domain/map/mapText';
 import type { MapContent } from '../../hooks/map/useMapContent';
-import {
-  useLocationAccess,
-  useVisitor,
-  type Visitor,
-} from '../../hooks/map/useVisitor';
+import { useVisitor, type Visitor } from '../../hooks/map/useVisitor';
+import { useLocationAccess } from '../../hooks/useLocationAccess';
 import { useNow } from '../../hooks/useDevice';
 import { useSetting } from '../../hooks/useSettings';
 import { createThemedStyles } from '../../styles/theme';

@@ -7,6 +7,7 @@ import {
   type LatLng,
 } from '../distance';
 import { joinDetails } from '../labels';
+import { getSegmentEndNames } from './segmentEnds';
 import { formatDuration, getCompassDirection } from './surroundings';
 import { getSegmentProgress, type TrailPoint } from './trailPosition';
 
@@ -66,15 +67,16 @@ export function formatCoordinates({ lat, lng }: LatLng): string {
   return `${latText}, ${lngText}`;
 }
 
-/** A segment named "A to B" gives "0.8 mi to A · 1.6 mi to B". */
+/** "0.8 mi to Falls · 1.6 mi to Summit". */
 export function formatSegmentProgress(
   trailPoint: TrailPoint,
   units: DistanceUnits,
 ): string {
   const { fromStartM, toEndM } = getSegmentProgress(trailPoint);
-  const names = trailPoint.segment.name.split(' to ');
-  const [startName, endName] =
-    names.length === 2 ? names : ['its start', 'its end'];
+  const [startName, endName] = getSegmentEndNames(
+    trailPoint.segment,
+    trailPoint.trail,
+  );
   return joinDetails(
     `${formatDistance(fromStartM, units)} to ${startName}`,
     `${formatDistance(toEndM, units)} to ${endName}`,

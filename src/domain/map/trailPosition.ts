@@ -27,7 +27,7 @@ export interface Progress {
 /** The visitor is on a trail within this distance, if the fix is that accurate. */
 const ON_TRAIL_RADIUS_M = 50;
 const MAX_ON_TRAIL_ACCURACY_M = 100;
-const MAX_JUNCTION_GAP_M = 30;
+export const MAX_JUNCTION_GAP_M = 30;
 
 function findClosestPoint(
   candidates: TrailSegment[],
