@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Any
 
 from sqlalchemy import CheckConstraint, ColumnElement, ForeignKey, UniqueConstraint, or_, select
-from sqlalchemy.orm import Mapped, column_property, mapped_column, relationship
+from sqlalchemy.orm import Mapped, column_property, mapped_column, object_session, relationship
 
 from tamarack.alerts.schemas import Severity
 from tamarack.clock import get_current_time
@@ -93,4 +93,14 @@ class AlertGroup(ContentRecord):
         ]
 
     def get_history_values(self) -> dict[str, Any]:
-        return super().get_history_values() | {"property_ids": self.property_ids}
+        """Record the name of the trail or map feature, whose id would mean nothing to staff."""
+        values = super().get_history_values()
+        values["trail_name"] = self._fetch_name(Trail, values.pop("trail_id"))
+        values["map_feature_name"] = self._fetch_name(MapFeature, values.pop("map_feature_id"))
+        return values | {"property_ids": self.property_ids}
+
+    def _fetch_name(self, model: type[Trail | MapFeature], record_id: str | None) -> str | None:
+        session = object_session(self)
+        if session is None or record_id is None:
+            return None
+        return session.scalar(select(model.name).where(model.id == record_id))

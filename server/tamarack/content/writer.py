@@ -60,9 +60,9 @@ class ContentWriter:
 
         new_values = record.get_history_values()
         field_changes = {
-            name: (previous_values[name], new_values[name])
-            for name in changes
-            if name in new_values
+            name: (previous_values[name], value)
+            for name, value in new_values.items()
+            if name in changes or value != previous_values[name]
         }
         if field_changes:
             self.history.add_entry(HistoryAction.UPDATED, record, field_changes)

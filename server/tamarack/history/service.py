@@ -14,6 +14,6 @@ def list_history(session: Session, query: HistoryQuery) -> RecordPage[HistoryEnt
         statement = statement.where(HistoryEntry.collection == query.collection)
     if query.record_id:
         statement = statement.where(HistoryEntry.record_id == query.record_id)
-    # Entries are written under the content lock, so the primary key orders them by time.
+    # The primary key is indexed, and orders entries by the time that they were written.
     sort_column = HistoryEntry.id if query.sort == "changedAt" else None
     return fetch_page(session, statement, query, sort_column)

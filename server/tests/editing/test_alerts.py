@@ -204,3 +204,13 @@ def test_escalating_an_ended_alert_queues_no_push(editor_client):
     ALERTS.put(editor_client, ended, severity="closure").raise_for_status()
 
     assert count_queued_pushes() == 1
+
+
+def test_history_names_the_trail_of_an_alert(editor_client):
+    trail = create_trail(name="Gorge Trail")
+    group = ALERTS.create(editor_client, propertyIds=[trail.property_id])
+
+    ALERTS.put(editor_client, group, trailId=trail.id).raise_for_status()
+
+    entry = editor_client.get("/admin/history").json()["items"][0]
+    assert entry["changes"] == [{"field": "trailName", "previous": None, "current": "Gorge Trail"}]
