@@ -14,7 +14,8 @@ from tamarack.imports.readers.kml import FOLDER_HEADER, read_kml
 from tamarack.imports.readers.markup import parse_xml
 from tamarack.imports.readers.shapefiles import COMPONENT_SUFFIXES, LAYER_HEADER, read_shapefile
 from tamarack.imports.readers.source import Source, decode_text
-from tamarack.imports.readers.tables import read_csv, read_workbook
+from tamarack.imports.readers.tables import read_csv
+from tamarack.imports.readers.workbooks import read_workbook
 
 SUPPORTED_FORMATS = "Use CSV, XLSX, GeoJSON, GPX, KML, KMZ or a zipped shapefile."
 # Columns that readers add, which describe a group of rows.

@@ -1,16 +1,12 @@
-"""Reads CSV files and XLSX workbooks."""
+"""Finds the header and rows of a table, and reads CSV files."""
 
 import csv
 import re
-import warnings
 from collections.abc import Iterable, Iterator
-from datetime import datetime, time
-from io import BytesIO, StringIO
+from io import StringIO
 from itertools import chain, islice, zip_longest
 from typing import NamedTuple
 
-from openpyxl import load_workbook
-from openpyxl.cell import Cell, MergedCell
 from openpyxl.utils import get_column_letter
 
 from tamarack.body_limits import MEGABYTE
@@ -120,32 +116,3 @@ def read_csv(source: Source, name: str, text: str) -> None:
             ) from error
 
     read_table(source, name, number_rows(read_records()))
-
-
-def get_cell_value(cell: Cell | MergedCell) -> object:
-    """Only its format tells a date from midnight on that date."""
-    value = cell.value
-    if isinstance(value, datetime) and value.time() == time.min:
-        return value if "h" in cell.number_format.lower() else value.date()
-    return value
-
-
-def read_workbook(source: Source, content: bytes) -> None:
-    # openpyxl warns about styles and extensions, none of which are read here.
-    with warnings.catch_warnings(action="ignore", category=UserWarning):
-        try:
-            workbook = load_workbook(
-                BytesIO(content), read_only=True, data_only=True, keep_links=False
-            )
-            for sheet in workbook.worksheets:
-                # Some programs declare a wrong size, at which openpyxl would stop reading.
-                sheet.reset_dimensions()
-                records = (map(get_cell_value, row) for row in sheet.iter_rows())
-                read_table(source, sheet.title, number_rows(records))
-        except FileError:
-            raise
-        except Exception as error:
-            # openpyxl has no exception type of its own for malformed content.
-            raise FileError(
-                "This workbook is damaged or declares XML entities. Save it again from Excel."
-            ) from error
