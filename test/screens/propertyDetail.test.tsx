@@ -112,6 +112,22 @@ test('a trail that an alert closes is marked', async () => {
   ).toHaveTextContent(/Closed$/);
 });
 
+test('a closed trail that moved from another property is still marked', async () => {
+  await openProperty(createMappedProperty(), {
+    trails: [createTrail()],
+    alerts: [
+      createAlert({
+        severity: 'closure',
+        trailId: 'gorge-trail',
+        propertyId: 'previous',
+      }),
+    ],
+  });
+  expect(
+    screen.getByRole('button', { name: /^Gorge Trail/ }),
+  ).toHaveTextContent(/Closed$/);
+});
+
 test('more trails than fit open in their own list', async () => {
   const trails = ['A', 'B', 'C', 'D', 'E'].map(id =>
     createTrail({ id, name: `Loop ${id}` }),

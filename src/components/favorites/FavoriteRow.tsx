@@ -1,7 +1,7 @@
 import HeartOff from 'lucide-react-native/icons/heart-off';
 import Heart from 'lucide-react-native/icons/heart';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import ReanimatedSwipeable, {
   type SwipeableMethods,
@@ -43,6 +43,8 @@ function renderRemoveHint() {
 /** A swipe to the left, or the heart, removes the favorite and offers undo. */
 export function FavoriteRow({ favorite }: { favorite: Favorite }) {
   const swipeable = useRef<SwipeableMethods>(null);
+  const [isSwiping, setIsSwiping] = useState(false);
+  const styles = useStyles();
   const property = useProperty(favorite.propertyId);
   const alerts = useActiveAlerts(favorite.propertyId);
   const { removeWithUndo } = useFavoriteActions();
@@ -79,29 +81,36 @@ export function FavoriteRow({ favorite }: { favorite: Favorite }) {
       rightThreshold={REMOVE_THRESHOLD}
       overshootRight={false}
       renderRightActions={renderRemoveHint}
+      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
+      onSwipeableClose={() => setIsSwiping(false)}
       onSwipeableOpen={removeFavorite}
     >
-      {property ? (
-        <PropertyCard
-          property={property}
-          action={removeButton}
-          badge={alertBadge}
-        />
-      ) : (
-        <Card>
-          <ListRow
-            title="This place is no longer listed."
-            leading={<IconTile icon={MapPinOff} />}
-            trailing={removeButton}
+      <View style={isSwiping && styles.swiping}>
+        {' '}
+        {property ? (
+          <PropertyCard
+            property={property}
+            action={removeButton}
+            badge={alertBadge}
           />
-        </Card>
-      )}
+        ) : (
+          <Card>
+            <ListRow
+              title="This place is no longer listed."
+              leading={<IconTile icon={MapPinOff} />}
+              trailing={removeButton}
+            />
+          </Card>
+        )}
+      </View>{' '}
     </ReanimatedSwipeable>
   );
 }
 
 const useStyles = createThemedStyles(colors =>
   StyleSheet.create({
+    // The end of a swipe must not count as a press on the card.
+    swiping: { pointerEvents: 'none' },
     removeHint: {
       flex: 1,
       flexDirection: 'row',

@@ -14,10 +14,10 @@ export function SelectionAlerts({
   trailId,
   mapFeatureId,
 }: SelectionAlertsProps) {
-  return useActiveAlerts(property.id)
+  return useActiveAlerts()
     .filter(
       alert =>
-        alert.closesProperty ||
+        (alert.closesProperty && alert.propertyId === property.id) ||
         alert.trailId === trailId ||
         alert.mapFeatureId === mapFeatureId,
     )

@@ -8,7 +8,8 @@ import { TrailRow } from './TrailRow';
 export function PropertyTrailRow({ trail }: { trail: Trail }) {
   const { id: trailId, propertyId } = trail;
   const openTab = useOpenTab();
-  const closedIds = getClosedIds(useActiveAlerts(propertyId));
+  // Not only this property's alerts: staff can move a trail after closing it.
+  const closedIds = getClosedIds(useActiveAlerts());
   return (
     <TrailRow
       trail={trail}
