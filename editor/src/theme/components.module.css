@@ -55,6 +55,11 @@
   --input-height-md: 2.75rem;
 }
 
+/* A field in the card's own color is hard to find in the dark theme. */
+[data-mantine-color-scheme='dark'] .inputWrapper {
+  --input-bg: var(--color-background);
+}
+
 .inputLabel {
   margin-bottom: 0.375rem;
   font-size: var(--mantine-font-size-sm);
