@@ -39,6 +39,7 @@ class BodyCache:
         self._size_bytes = 0
         self._bodies: OrderedDict[Hashable, EncodedBody] = OrderedDict()
         self._builds: dict[Hashable, asyncio.Task[EncodedBody]] = {}
+        self._resume_lock = asyncio.Lock()
 
     async def get_or_build(self, key: Hashable, build_json: Callable[[], bytes]) -> EncodedBody:
         """Return the body for `key`. On a miss, `build_json` runs in a thread."""
@@ -48,7 +49,12 @@ class BodyCache:
         if key not in self._builds:
             self._builds[key] = asyncio.create_task(self._build(key, build_json))
         # Shielded, so that one cancelled request does not fail the others.
-        return await asyncio.shield(self._builds[key])
+        body = await asyncio.shield(self._builds[key])
+        # Waiters resume in separate iterations of the event loop. If hundreds wrote the body
+        # in one iteration, every other request would wait for all of those writes.
+        async with self._resume_lock:
+            await asyncio.sleep(0)
+        return body
 
     async def _build(self, key: Hashable, build_json: Callable[[], bytes]) -> EncodedBody:
         try:
