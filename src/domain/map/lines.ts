@@ -32,6 +32,8 @@ export interface LineSources {
 interface Candidate {
   id: string;
   kind: LineKind;
+  /** Looked up once, because sorting compares each candidate many times. */
+  priority: number;
   path: Path;
   trail: Trail;
 }
@@ -78,6 +80,7 @@ function findHighlightedPaths(
     .map((path, index) => ({
       id: `highlighted/${segment.id}/${index}`,
       kind: 'highlighted' as const,
+      priority: PRIORITIES.highlighted,
       path,
       trail,
     }))
@@ -90,17 +93,16 @@ function findCandidates(
 ): Candidate[] {
   const candidates = sources.maps
     .flatMap(map => map.searchPaths(window))
-    .map(path => ({
-      id: path.id,
-      kind: getLineKind(path.trail, sources),
-      path,
-      trail: path.trail,
-    }));
+    .map(path => {
+      const { id, trail } = path;
+      const kind = getLineKind(trail, sources);
+      return { id, kind, priority: PRIORITIES[kind], path, trail };
+    });
   return findHighlightedPaths(window, sources.selected)
     .concat(candidates)
     .sort(
       (first, second) =>
-        PRIORITIES[second.kind] - PRIORITIES[first.kind] ||
+        second.priority - first.priority ||
         second.path.extentM - first.path.extentM,
     )
     .slice(0, MAX_LINE_COUNT);
