@@ -52,6 +52,11 @@ module.exports = {
       rules: { '@typescript-eslint/no-explicit-any': 'error' },
     },
     {
+      // A phone fails on a string outside <Text>, which Jest accepts.
+      files: ['src/**/*.tsx'],
+      rules: { 'react-native/no-raw-text': ['error', { skip: ['AppText'] }] },
+    },
+    {
       files: ['*.test.ts', '*.test.tsx'],
       rules: { 'import/no-restricted-paths': 'off' },
     },

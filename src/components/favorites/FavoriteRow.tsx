@@ -86,7 +86,6 @@ export function FavoriteRow({ favorite }: { favorite: Favorite }) {
       onSwipeableOpen={removeFavorite}
     >
       <View style={isSwiping && styles.swiping}>
-        {' '}
         {property ? (
           <PropertyCard
             property={property}
@@ -102,7 +101,7 @@ export function FavoriteRow({ favorite }: { favorite: Favorite }) {
             />
           </Card>
         )}
-      </View>{' '}
+      </View>
     </ReanimatedSwipeable>
   );
 }
