@@ -44,7 +44,6 @@ function renderRemoveHint() {
 export function FavoriteRow({ favorite }: { favorite: Favorite }) {
   const swipeable = useRef<SwipeableMethods>(null);
   const [isSwiping, setIsSwiping] = useState(false);
-  const styles = useStyles();
   const property = useProperty(favorite.propertyId);
   const alerts = useActiveAlerts(favorite.propertyId);
   const { removeWithUndo } = useFavoriteActions();
@@ -85,31 +84,29 @@ export function FavoriteRow({ favorite }: { favorite: Favorite }) {
       onSwipeableClose={() => setIsSwiping(false)}
       onSwipeableOpen={removeFavorite}
     >
-      <View style={isSwiping && styles.swiping}>
-        {property ? (
-          <PropertyCard
-            property={property}
-            action={removeButton}
-            badge={alertBadge}
+      {property ? (
+        <PropertyCard
+          property={property}
+          action={removeButton}
+          badge={alertBadge}
+          // The end of a swipe must not count as a press on the card.
+          isDisabled={isSwiping}
+        />
+      ) : (
+        <Card>
+          <ListRow
+            title="This place is no longer listed."
+            leading={<IconTile icon={MapPinOff} />}
+            trailing={removeButton}
           />
-        ) : (
-          <Card>
-            <ListRow
-              title="This place is no longer listed."
-              leading={<IconTile icon={MapPinOff} />}
-              trailing={removeButton}
-            />
-          </Card>
-        )}
-      </View>
+        </Card>
+      )}
     </ReanimatedSwipeable>
   );
 }
 
 const useStyles = createThemedStyles(colors =>
   StyleSheet.create({
-    // The end of a swipe must not count as a press on the card.
-    swiping: { pointerEvents: 'none' },
     removeHint: {
       flex: 1,
       flexDirection: 'row',

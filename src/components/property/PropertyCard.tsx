@@ -21,6 +21,7 @@ export interface PropertyCardProps {
   action?: ReactNode;
   /** Shown under the open state. */
   badge?: ReactNode;
+  isDisabled?: boolean;
 }
 
 /** Opens Property Detail. */
@@ -28,6 +29,7 @@ export const PropertyCard = memo(function PropertyCardContent({
   property,
   action,
   badge,
+  isDisabled,
 }: PropertyCardProps) {
   const navigation = useNavigation();
   const regionName = useRegionName(property.regionId);
@@ -35,6 +37,7 @@ export const PropertyCard = memo(function PropertyCardContent({
   return (
     <Card>
       <Touchable
+        disabled={isDisabled}
         onPress={() =>
           navigation.navigate('PropertyDetail', { propertyId: property.id })
         }
